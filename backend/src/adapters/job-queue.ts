@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+import type { AppContext } from '#context';
+
+/** Background work. A job that throws is retried with backoff, so `run` must be safe to repeat. */
+export interface Job<Payload = void> {
+  name: string;
+  /** A crontab expression in UTC, for a job that recurs. */
+  schedule?: string;
+  run(context: AppContext, payload: Payload): Promise<void>;
+}
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** A waiting job with the same key is replaced. */
+  jobKey?: string;
+}
+
+/** Adds a job through `context.database`, so it commits or rolls back with the caller's writes. */
+export async function enqueueJob<Payload>(
+  { database }: Pick<AppContext, 'database'>,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt, jobKey }: EnqueueOptions = {},
+): Promise<void> {
+  await sql`select from graphile_worker.add_job(
+    ${job.name}, ${JSON.stringify(payload ?? {})}::json,
+    run_at => ${runAt ?? null}::timestamptz, job_key => ${jobKey ?? null}::text
+  )`.execute(database);
+}

@@ -1,0 +1,127 @@
+import type { Page } from '@reencuentro/contracts/common';
+import type { User, UserStatus } from '@reencuentro/contracts/users';
+
+import type { Database } from '#adapters/database/connection';
+import { acquireTransactionLock } from '#adapters/database/locks';
+import { type AppContext, runInTransaction, type ViewerContext } from '#context';
+import { ApiError } from '#http/api-error';
+import { createChronologicalKeyset, fetchPage, mapPage } from '#http/pagination';
+import { lockUser, selectUsers, updateUser, type UserRow } from '#modules/accounts/queries';
+import { assertStatus } from '#modules/accounts/service';
+import { deleteSessions } from '#modules/accounts/sessions';
+import { addPhotoUrl } from '#modules/members/summary';
+import { enqueueMail } from '#modules/notifications/mail';
+
+const oldestFirst = createChronologicalKeyset('users', 'asc');
+
+export async function listUsers(
+  context: ViewerContext,
+  { status, cursor }: { status?: UserStatus; cursor?: string },
+): Promise<Page<User>> {
+  let query = selectUsers(context.database);
+  if (status) query = query.where('status', '=', status);
+  return mapPage(await fetchPage(query, oldestFirst, cursor), (user) => addPhotoUrl(context, user));
+}
+
+export function countApplicants({ database }: AppContext): Promise<{ pendingCount: number }> {
+  return database
+    .selectFrom('users')
+    .select((eb) => eb.fn.countAll<number>().as('pendingCount'))
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+}
+
+async function allocateMemberNumber(transaction: Database, gradYear: number): Promise<string> {
+  const { lastValue } = await transaction
+    .updateTable('memberNumberCounter')
+    .set((eb) => ({ lastValue: eb('lastValue', '+', 1) }))
+    .returning('lastValue')
+    .executeTakeFirstOrThrow();
+  return `${gradYear}-${String(lastValue).padStart(5, '0')}`;
+}
+
+/** Call before suspending, demoting or deleting `user`, in the same transaction. */
+export async function assertNotLastAdmin(transaction: Database, user: UserRow): Promise<void> {
+  if (user.role !== 'admin') return;
+  // Two administrators who remove each other at once must not both succeed.
+  await acquireTransactionLock(transaction, 'administrators');
+  const otherAdmin = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('status', '=', 'approved')
+    .where('id', '!=', user.id)
+    .executeTakeFirst();
+  if (!otherAdmin) throw new ApiError('last_admin', `user ${user.id} is the last administrator`);
+}
+
+export function approveApplicant(
+  context: AppContext,
+  id: string,
+  expectedVersion?: number,
+): Promise<UserRow> {
+  return runInTransaction(context, async (context) => {
+    const user = await lockUser(context.database, id);
+    assertStatus(user, 'pending', 'rejected');
+    if (expectedVersion !== undefined && expectedVersion !== user.version) {
+      throw new ApiError(
+        'version_conflict',
+        `expectedVersion is ${expectedVersion}, but version is ${user.version}`,
+      );
+    }
+    const memberNumber =
+      user.gradYear === null ? null : await allocateMemberNumber(context.database, user.gradYear);
+    await enqueueMail(context, id, {
+      subject: 'Tu solicitud fue aprobada',
+      paragraphs: [
+        `Ya eres parte de la comunidad de exalumnos. Tu número de socio es ${memberNumber}.`,
+      ],
+    });
+    return updateUser(context.database, id, {
+      status: 'approved',
+      rejectReason: null,
+      memberNumber,
+    });
+  });
+}
+
+export function rejectApplicant(context: AppContext, id: string, reason: string): Promise<UserRow> {
+  return runInTransaction(context, async (context) => {
+    assertStatus(await lockUser(context.database, id), 'pending');
+    await enqueueMail(context, id, {
+      subject: 'No pudimos aprobar tu solicitud',
+      paragraphs: [
+        `Puedes corregir tus datos en la aplicación y enviarla de nuevo. Motivo: ${reason}`,
+      ],
+    });
+    return updateUser(context.database, id, { status: 'rejected', rejectReason: reason });
+  });
+}
+
+/** The sessions stay until reinstatement, so that each device learns why it was signed out. */
+export function suspendMember(context: AppContext, id: string, reason: string): Promise<UserRow> {
+  return runInTransaction(context, async (context) => {
+    const user = await lockUser(context.database, id);
+    assertStatus(user, 'approved');
+    await assertNotLastAdmin(context.database, user);
+    await enqueueMail(context, id, {
+      subject: 'Tu cuenta fue suspendida',
+      paragraphs: [
+        `Si crees que es un error, escribe a ${context.config.SUPPORT_EMAIL}. Motivo: ${reason}`,
+      ],
+    });
+    return updateUser(context.database, id, { status: 'suspended', suspendReason: reason });
+  });
+}
+
+export function reinstateMember(context: AppContext, id: string): Promise<UserRow> {
+  return runInTransaction(context, async (context) => {
+    assertStatus(await lockUser(context.database, id), 'suspended');
+    await deleteSessions(context, id);
+    await enqueueMail(context, id, {
+      subject: 'Tu cuenta vuelve a estar activa',
+      paragraphs: ['Ya puedes iniciar sesión de nuevo.'],
+    });
+    return updateUser(context.database, id, { status: 'approved', suspendReason: null });
+  });
+}

@@ -1,0 +1,81 @@
+import type { Page } from '@reencuentro/contracts/common';
+import type { Comment } from '@reencuentro/contracts/posts';
+
+import type { Database } from '#adapters/database/connection';
+import type { ViewerContext } from '#context';
+import { ApiError, requireFound } from '#http/api-error';
+import { createResource } from '#http/idempotency';
+import { createChronologicalKeyset, mapPage, preparePagedQuery } from '#http/pagination';
+import { addAuthorPhotoUrl, selectMemberSummary } from '#modules/members/summary';
+import { isContentVisible, type UserIdOperand } from '#visibility/predicates';
+
+import type { PostPlaceholders } from './queries';
+import { getPostAuthorId } from './service';
+
+function selectComments(database: Database, viewerId: UserIdOperand) {
+  return database
+    .selectFrom('comments')
+    .innerJoin('users as author', 'author.id', 'comments.authorId')
+    .where(isContentVisible(viewerId, 'comments', 'author'))
+    .select([
+      'comments.id',
+      'postId',
+      'authorId',
+      'text',
+      'comments.createdAt',
+      selectMemberSummary('author').as('author'),
+    ]);
+}
+
+const selectCommentPage = preparePagedQuery(
+  createChronologicalKeyset('comments', 'asc'),
+  (database, { viewerId, postId }: PostPlaceholders, limitToPage) =>
+    limitToPage(selectComments(database, viewerId).where('postId', '=', postId)),
+);
+
+export async function listComments(
+  context: ViewerContext,
+  postId: string,
+  cursor?: string,
+): Promise<Page<Comment>> {
+  await getPostAuthorId(context, postId);
+  const page = await selectCommentPage(
+    context.database,
+    { viewerId: context.viewer.id, postId },
+    cursor,
+  );
+  return mapPage(page, (row) => addAuthorPhotoUrl(context, row));
+}
+
+export async function createComment(
+  context: ViewerContext,
+  postId: string,
+  text: string,
+): Promise<Comment> {
+  const commentId = await createResource(context, async (context, id) => {
+    await getPostAuthorId(context, postId);
+    await context.database
+      .insertInto('comments')
+      .values({ id, postId, authorId: context.viewer.id, text, createdAt: context.clock.now() })
+      .execute();
+  });
+  const row = await selectComments(context.database, context.viewer.id)
+    .where('comments.id', '=', commentId)
+    .executeTakeFirst();
+  return addAuthorPhotoUrl(context, requireFound(row, 'comment', commentId));
+}
+
+export async function deleteComment(
+  { database, viewer }: ViewerContext,
+  id: string,
+): Promise<void> {
+  const row = await database
+    .selectFrom('comments')
+    .select('authorId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (requireFound(row, 'comment', id).authorId !== viewer.id) {
+    throw new ApiError('forbidden', `only its author can delete comment ${id}`);
+  }
+  await database.deleteFrom('comments').where('id', '=', id).execute();
+}
