@@ -60,6 +60,8 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Vitest and Playwright require a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
@@ -84,6 +86,11 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    // Only Metro inlines environment variables.
+    ignores: ['frontend/src/**', 'dev/app/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
 
   restrictImports(['contracts/**'], [BACKEND_IMPORTS, FRONTEND_IMPORTS]),

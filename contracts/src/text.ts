@@ -28,7 +28,6 @@ export function normalizeSearchText(text: string): string {
 }
 
 // With the `u` flag the surrogate range matches lone surrogates only.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_PATTERN = /[\u0000\ud800-\udfff]/u;
 
 /** A string that PostgreSQL stores unchanged. zod's `min` and `max` count code points. */

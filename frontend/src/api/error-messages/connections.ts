@@ -1,0 +1,3 @@
+export const connectionErrorMessages = {
+  self_connection: 'No puedes enviarte una solicitud.',
+};

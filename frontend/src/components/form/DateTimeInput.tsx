@@ -1,0 +1,71 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
+import { useTheme } from '@/contexts/theme';
+import { formatDate } from '@/utils/dates';
+
+import type { DateTimeInputProps } from './date-time-input-props';
+import { PickerButton } from './PickerButton';
+
+const valuePatterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+/** The system's date or time picker: a dialog on Android, a sheet on iOS. */
+export function DateTimeInput({ mode, label, value, onChange, isInvalid }: DateTimeInputProps) {
+  const { scheme, colors } = useTheme();
+  const [sheetDate, setSheetDate] = useState<Date>();
+
+  function commitDate(date: Date) {
+    onChange(format(date, valuePatterns[mode]));
+    setSheetDate(undefined);
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    const initialDate = value
+      ? parseISO(mode === 'date' ? value : `2000-01-01T${value}`)
+      : new Date();
+    if (Platform.OS !== 'android') return setSheetDate(initialDate);
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      is24Hour: true,
+      onValueChange: (_event, date) => commitDate(date),
+    });
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={
+          (value && mode === 'date' ? formatDate(value, 'd MMM yyyy') : value) || undefined
+        }
+        icon={mode === 'date' ? 'calendar' : 'clock'}
+        isInvalid={isInvalid}
+        onPress={openPicker}
+      />
+      {sheetDate && (
+        <Sheet title={label} onClose={() => setSheetDate(undefined)}>
+          <Column align="center">
+            <DateTimePicker
+              mode={mode}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              locale="es"
+              themeVariant={scheme}
+              accentColor={colors.primaryText}
+              value={sheetDate}
+              onValueChange={(_event, date) => setSheetDate(date)}
+            />
+          </Column>
+          <Button label="Listo" onPress={() => commitDate(sheetDate)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Post } from '@reencuentro/contracts/posts';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { metrics } from '@/constants/theme';
+import { toggleLike } from '@/store/posts';
+import { formatCount, formatNumber } from '@/utils/text';
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -8, marginBottom: -12, marginHorizontal: -12 },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: metrics.touchTarget,
+    paddingHorizontal: 12,
+    borderRadius: metrics.pillRadius,
+  },
+});
+
+export function PostActions({ post, onCommentPress }: { post: Post; onCommentPress: () => void }) {
+  const { liked, likeCount, commentCount } = post;
+  return (
+    <Row gap={0} style={styles.actions}>
+      <Touchable
+        aria-label={`${liked ? 'Quitar me gusta' : 'Me gusta'}, ${likeCount}`}
+        onPress={() => void toggleLike(post)}
+        style={styles.action}
+      >
+        <Icon
+          name={liked ? 'heart-fill' : 'heart'}
+          size={18}
+          color={liked ? 'primaryText' : 'secondaryText'}
+        />
+        <Text variant="caption" color="secondaryText">
+          {formatNumber(likeCount)}
+        </Text>
+      </Touchable>
+      <Touchable
+        aria-label={formatCount(commentCount, 'comentario')}
+        onPress={onCommentPress}
+        style={styles.action}
+      >
+        <Icon name="comment" size={18} color="secondaryText" />
+        <Text variant="caption" color="secondaryText">
+          {formatNumber(commentCount)}
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}

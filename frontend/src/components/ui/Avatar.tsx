@@ -1,0 +1,52 @@
+import type { MemberSummary } from '@reencuentro/contracts/users';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyles } from '@/contexts/theme';
+
+import { Text } from './Text';
+
+interface AvatarProps {
+  member: Pick<MemberSummary, 'fullName' | 'photoKey' | 'photoUrl'>;
+  size?: number;
+}
+
+const useStyles = createStyles((colors) => ({
+  avatar: {
+    backgroundColor: colors.primaryContainer,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+}));
+
+function getInitials(fullName: string): string {
+  return fullName
+    .split(' ')
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({ member: { fullName, photoKey, photoUrl }, size = 42 }: AvatarProps) {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, borderRadius: size / 2 }]}
+    >
+      <Text
+        weight="semibold"
+        color="primaryText"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
+      >
+        {getInitials(fullName)}
+      </Text>
+      {photoKey && photoUrl && (
+        <Image source={{ uri: photoUrl, cacheKey: photoKey }} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import { metrics } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { formatNumber } from '@/utils/text';
+
+import { Chip } from './Chip';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface MenuRowProps {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  description?: string;
+  /** The current value of a setting. */
+  value?: string;
+  badgeCount?: number;
+  isDestructive?: boolean;
+  /** Defaults to true unless the row is destructive. */
+  hasChevron?: boolean;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: metrics.touchTarget,
+    paddingVertical: 6,
+    borderRadius: 8,
+  },
+  icon: { width: 22, textAlign: 'center' },
+});
+
+/** An icon row. A titled group of them is `<Card title="…" gap={0}>`. */
+export function MenuRow({
+  icon,
+  label,
+  onPress,
+  description,
+  value,
+  badgeCount = 0,
+  isDestructive,
+  hasChevron = !isDestructive,
+}: MenuRowProps) {
+  const [handlePress, isRunning] = useAction(() => onPress());
+  const color = isDestructive ? 'error' : 'text';
+  return (
+    <Touchable aria-busy={isRunning} onPress={handlePress} style={styles.row}>
+      <Icon name={icon} color={color} style={styles.icon} />
+      <Column isFlexible>
+        <Text color={color}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {value !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {value}
+        </Text>
+      )}
+      {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
+      {hasChevron && <Icon name="chevron-right" size={16} color="secondaryText" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useAction } from '@/hooks/useAction';
+
+import { type ConfirmationOptions, requestConfirmation } from './Confirmation';
+import { IconButton } from './IconButton';
+import { MenuRow, type MenuRowProps } from './MenuRow';
+import { Sheet } from './Sheet';
+import { Column } from './Stack';
+
+export interface MenuItem extends Pick<
+  MenuRowProps,
+  'icon' | 'label' | 'onPress' | 'isDestructive'
+> {
+  /** Asked before `onPress` runs. */
+  confirmation?: ConfirmationOptions;
+}
+
+interface OverflowMenuProps {
+  label: string;
+  items: (MenuItem | false)[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The "…" button of an item and its sheet of actions; renders nothing without items. */
+export function OverflowMenu({ label, items, style }: OverflowMenuProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [selectItem, isRunning] = useAction(async ({ confirmation, onPress }: MenuItem) => {
+    setIsOpen(false);
+    if (!confirmation || (await requestConfirmation(confirmation))) await onPress();
+  });
+  const availableItems = items.filter((item) => item !== false);
+  if (availableItems.length === 0) return null;
+
+  return (
+    <>
+      <IconButton
+        icon="kebab-horizontal"
+        size={18}
+        label={label}
+        isDisabled={isRunning}
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <Column>
+            {availableItems.map((item) => (
+              <MenuRow
+                key={item.label}
+                {...item}
+                hasChevron={false}
+                onPress={() => selectItem(item)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { fontFamilies, textVariants } from '@/constants/fonts';
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof textVariants;
+  weight?: keyof typeof fontFamilies;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+const variantStyles = StyleSheet.create(textVariants);
+// Titles are already large; at 200% one word would no longer fit on a phone's line.
+const maxFontScales: Partial<Record<keyof typeof textVariants, number>> = {
+  display: 1.3,
+  title: 1.5,
+  tabLabel: 1.2,
+};
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      style={[
+        variantStyles[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

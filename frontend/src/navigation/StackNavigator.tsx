@@ -1,0 +1,90 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  getActionFromState,
+  getStateFromPath,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useEffect, useMemo, useState } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { HasTabBarContext } from '@/contexts/screen-layout';
+import { useTheme } from '@/contexts/theme';
+import { joinDetails } from '@/utils/text';
+
+import { createLinkingOptions, type RouteEntry } from './linking';
+import { useRequestedPathStore } from './open-path';
+import { TabBar } from './TabBar';
+import type { RootParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+interface StackNavigatorProps {
+  routeEntries: RouteEntry[];
+  /** False leaves a path from `openPath` waiting for a later stack. */
+  opensRequestedPaths: boolean;
+}
+
+export function StackNavigator({ routeEntries, opensRequestedPaths }: StackNavigatorProps) {
+  const { scheme, colors } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const requestedPath = useRequestedPathStore((state) => state.path);
+  const linking = useMemo(() => createLinkingOptions(routeEntries), [routeEntries]);
+
+  useEffect(() => {
+    if (!isReady || !opensRequestedPaths || !requestedPath) return;
+    useRequestedPathStore.setState({ path: undefined });
+    // A browser has already opened the path that the page was loaded with.
+    if (navigationRef.getCurrentRoute()?.path === requestedPath) return;
+    const state = getStateFromPath(requestedPath, linking.config);
+    const action = state && getActionFromState(state, linking.config);
+    if (action) navigationRef.dispatch(action);
+  }, [isReady, opensRequestedPaths, requestedPath, linking, navigationRef]);
+
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{
+        formatter: (options) => joinDetails(options?.title as string | undefined, 'Reencuentro'),
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routeEntries.map(([name, { title, component, tab, isAdminOnly }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title }}
+            layout={({ route, children }) => (
+              <HasTabBarContext value={tab !== undefined}>
+                {/* The key resets a screen's state when a link opens it on another item. */}
+                <Suspense
+                  key={(route.params as { id?: string } | undefined)?.id}
+                  fallback={<Screen title={title} isWide={isAdminOnly} />}
+                >
+                  {children}
+                </Suspense>
+                {tab && (
+                  <TabBar
+                    activeTab={tab}
+                    onSelect={(screen) =>
+                      navigationRef.dispatch(StackActions.popTo('Tabs', { screen }))
+                    }
+                  />
+                )}
+              </HasTabBarContext>
+            )}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

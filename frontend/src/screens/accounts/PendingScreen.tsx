@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+
+import { AccessLayout } from '@/components/accounts/AccessLayout';
+import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { LabeledValues } from '@/components/ui/LabeledValues';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Column, Row } from '@/components/ui/Stack';
+import type { ScreenProps } from '@/navigation/types';
+import { useCurrentUser } from '@/store/session';
+import { refreshCurrentUser } from '@/store/session-actions';
+import { formatLocation } from '@/utils/text';
+
+const STATUS_POLL_INTERVAL_MS = 4000;
+
+export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
+  const user = useCurrentUser();
+  const isRejected = user.status === 'rejected';
+
+  useEffect(() => {
+    // A failed poll shows as the offline banner.
+    const timer = setInterval(
+      () => void refreshCurrentUser().catch(() => undefined),
+      STATUS_POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <AccessLayout
+      title={isRejected ? 'No pudimos aprobarte' : 'Solicitud en revisión'}
+      subtitle={
+        isRejected
+          ? 'Corrige tus datos y envíala de nuevo'
+          : 'Te avisaremos por correo, y entrarás en cuanto la aprueben'
+      }
+      hasBackButton={false}
+    >
+      <Row>
+        {isRejected ? (
+          <Chip tone="danger" icon="x-circle" label="Rechazada" />
+        ) : (
+          <Chip tone="warning" icon="clock" label="Pendiente" />
+        )}
+      </Row>
+      {isRejected && <LabeledValues entries={{ Motivo: user.rejectReason }} />}
+      <LabeledValues entries={{ Nombre: user.fullName, Promoción: user.gradYear?.toString() }} />
+      <LabeledValues
+        entries={{
+          Correo: user.email,
+          Ciudad: formatLocation(user),
+          'N.º de alumno': user.studentId,
+        }}
+      />
+      <Button
+        label={isRejected ? 'Corregir y reenviar' : 'Editar mis datos'}
+        variant={isRejected ? 'primary' : 'outline'}
+        onPress={() => navigation.navigate('EditApplication')}
+      />
+      <Column>
+        <MenuRow
+          icon="key"
+          label="Cambiar contraseña"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <MenuRow icon="sign-out" label="Cerrar sesión" isDestructive onPress={confirmSignOut} />
+      </Column>
+    </AccessLayout>
+  );
+}

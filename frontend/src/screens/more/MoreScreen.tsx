@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { adminUserEndpoints } from '@reencuentro/contracts/admin-users';
+import { useState } from 'react';
+
+import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { MemberHeadline } from '@/components/members/MemberHeadline';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import type { Option } from '@/components/ui/SegmentedControl';
+import { SelectSheet } from '@/components/ui/SelectSheet';
+import { useQuery } from '@/hooks/useQuery';
+import { useCurrentUser, useIsAdmin } from '@/store/session';
+import { type Appearance, useSettingsStore } from '@/store/settings';
+import { formatGradYear } from '@/utils/text';
+
+const APPEARANCE_OPTIONS: Option<Appearance>[] = [
+  { value: 'auto', label: 'Automática' },
+  { value: 'light', label: 'Clara' },
+  { value: 'dark', label: 'Oscura' },
+];
+
+export function MoreScreen() {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const isAdmin = useIsAdmin();
+  const appearance = useSettingsStore((state) => state.appearance);
+  const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
+  const applicantCount = useQuery(adminUserEndpoints.countApplicants, {}, { isEnabled: isAdmin });
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <TabHeader title="Más" />
+        <Card>
+          <MemberHeadline member={user} details={[formatGradYear(user)]} />
+        </Card>
+        {isAdmin && (
+          <Card title="Comunidad" gap={0}>
+            <MenuRow
+              icon="shield-check"
+              label="Administración"
+              badgeCount={applicantCount.data?.pendingCount}
+              onPress={() => navigation.navigate('Admin')}
+            />
+          </Card>
+        )}
+        <Card title="Ajustes" gap={0}>
+          <MenuRow
+            icon="moon"
+            label="Apariencia"
+            value={APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label}
+            onPress={() => setIsChoosingAppearance(true)}
+          />
+          <MenuRow
+            icon="key"
+            label="Cambiar contraseña"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <MenuRow icon="sign-out" label="Cerrar sesión" isDestructive onPress={confirmSignOut} />
+        </Card>
+      </ScrollContent>
+      {isChoosingAppearance && (
+        <SelectSheet
+          title="Apariencia"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onSelect={(value) => useSettingsStore.setState({ appearance: value })}
+          onClose={() => setIsChoosingAppearance(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { type Comment, type NewPost, type Post, postEndpoints } from '@reencuentro/contracts/posts';
+
+import { callApi } from '@/api/client';
+import { showErrorToast } from '@/utils/toast';
+
+import {
+  createQueryKey,
+  defineEntityType,
+  getEntity,
+  insertIntoList,
+  invalidateQueries,
+  patchEntity,
+  putEntity,
+  removeEntity,
+} from './cache';
+
+export const postEntity = defineEntityType<Post>('post');
+export const commentEntity = defineEntityType<Comment>('comment');
+
+export async function publishPost(body: NewPost): Promise<void> {
+  putEntity(postEntity, await callApi(postEndpoints.createPost, { body }));
+  invalidateQueries(postEndpoints.listPosts);
+}
+
+export async function deletePost(id: string): Promise<void> {
+  await callApi(postEndpoints.deletePost, { params: { id } });
+  removeEntity(postEntity, id);
+}
+
+const postIdsWithLikeInFlight = new Set<string>();
+
+/** Optimistic. One request per post is in flight, and taps made meanwhile are sent after it. */
+export async function toggleLike({ id, liked, likeCount }: Post): Promise<void> {
+  patchEntity(postEntity, id, () => ({ liked: !liked, likeCount: likeCount + (liked ? -1 : 1) }));
+  if (postIdsWithLikeInFlight.has(id)) return;
+  postIdsWithLikeInFlight.add(id);
+  let confirmedState = { liked, likeCount };
+  try {
+    while (getEntity(postEntity, id)?.liked === !confirmedState.liked) {
+      const endpoint = confirmedState.liked ? postEndpoints.unlikePost : postEndpoints.likePost;
+      confirmedState = await callApi(endpoint, { params: { id } });
+    }
+  } catch (error) {
+    showErrorToast(error);
+  }
+  postIdsWithLikeInFlight.delete(id);
+  patchEntity(postEntity, id, () => confirmedState);
+}
+
+export async function addComment(postId: string, text: string): Promise<void> {
+  const params = { id: postId };
+  const comment = await callApi(postEndpoints.createComment, { params, body: { text } });
+  putEntity(commentEntity, comment);
+  insertIntoList(createQueryKey(postEndpoints.listComments, { params }), comment.id, 'end');
+  patchEntity(postEntity, postId, ({ commentCount }) => ({ commentCount: commentCount + 1 }));
+}
+
+export async function deleteComment({ id, postId }: Comment): Promise<void> {
+  await callApi(postEndpoints.deleteComment, { params: { id } });
+  removeEntity(commentEntity, id);
+  patchEntity(postEntity, postId, ({ commentCount }) => ({ commentCount: commentCount - 1 }));
+}

@@ -1,0 +1,35 @@
+// date-fns-tz reads offsets through Intl.DateTimeFormat#formatToParts, which Hermes implements.
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+
+import { formatDate } from './dates';
+
+export interface WallClockTime {
+  /** `YYYY-MM-DD` */
+  date: string;
+  /** `HH:mm` */
+  time: string;
+}
+
+export function convertToWallClock(instant: string | Date, timeZone: string): WallClockTime {
+  return {
+    date: formatInTimeZone(instant, timeZone, 'yyyy-MM-dd'),
+    time: formatInTimeZone(instant, timeZone, 'HH:mm'),
+  };
+}
+
+export function convertToInstant({ date, time }: WallClockTime, timeZone: string): string {
+  return fromZonedTime(`${date}T${time}`, timeZone).toISOString();
+}
+
+export function isSameWallClock(instant: string, timeZone: string): boolean {
+  const { date, time } = convertToWallClock(instant, timeZone);
+  return formatDate(instant, 'yyyy-MM-dd HH:mm') === `${date} ${time}`;
+}
+
+/** The time of day for the viewer, followed by the school's where the two differ. */
+export function formatScheduledTime(instant: string, schoolTimeZone: string): string {
+  const viewerTime = formatDate(instant, 'HH:mm');
+  if (isSameWallClock(instant, schoolTimeZone)) return viewerTime;
+  return `${viewerTime} tu hora (${convertToWallClock(instant, schoolTimeZone).time} en el colegio)`;
+}
