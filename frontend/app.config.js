@@ -12,6 +12,9 @@ const SHARED_PATH_PREFIXES = [
   '/tournaments/',
 ];
 
+const CAMERA_PERMISSION =
+  'Reencuentro usa la cámara para leer credenciales en la entrada de un evento.';
+
 module.exports = ({ projectRoot }) => {
   const resolveAsset = (fileName) =>
     `./${path.relative(projectRoot, path.join(__dirname, 'assets', fileName))}`;
@@ -48,6 +51,23 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single', lang: 'es', favicon: resolveAsset('logo.png') },
     plugins: [
       ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Reencuentro usa tus fotos y videos para que elijas cuáles compartir.',
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#176b48' }],
       [
         'expo-splash-screen',
         {

@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@notifee',
   'react-error-boundary',
+  'p-limit',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -12,6 +12,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // Makes React Native's animations finish at once.

@@ -57,6 +57,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUST_PROXY: trustProxySchema.default(false),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+  APP_IDENTIFIER: z.string().default('app.reencuentro'),
   WRITES_PER_MINUTE: z.coerce.number().int().positive().default(600),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });

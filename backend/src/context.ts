@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Clock } from '#adapters/clock';
 import type { Database } from '#adapters/database/connection';
 import type { Mailer } from '#adapters/mailer';
+import type { MediaStorage } from '#adapters/media-storage';
+import type { PushSender } from '#adapters/push-sender';
 import type { Config } from '#config';
 import type { RateLimiter } from '#http/rate-limits';
 
@@ -13,6 +15,9 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  mediaStorage: MediaStorage;
+  /** Null when the school hosts no push gateway. */
+  pushSender: PushSender | null;
 }
 
 /** The first argument of every service function and job. */

@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from '#adapters/clock';
 import { createLogger } from '#adapters/logger';
 import { createSmtpMailer } from '#adapters/mailer';
+import { createDirectoryStorage } from '#adapters/media-storage';
+import { createGorushSender } from '#adapters/push-sender';
 import { loadConfig, readEnvironment } from '#config';
 import { createServer } from '#server';
 import { handleShutdownSignals, runCommand, StartupError } from '#startup';
@@ -20,6 +22,8 @@ await runCommand(async () => {
       clock: systemClock,
       logger: createLogger(config.LOG_LEVEL),
       mailer: createSmtpMailer(config),
+      mediaStorage: await createDirectoryStorage(config.MEDIA_DIRECTORY),
+      pushSender: createGorushSender(config),
     },
     { webDirectory },
   );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accountErrorStatuses } from './accounts';
 import { commonErrorStatuses } from './common';
 import { connectionErrorStatuses } from './connections';
+import { mediaErrorStatuses } from './media';
 import { userStatusSchema } from './users';
 
 /** The HTTP status of every error code. */
@@ -10,6 +11,7 @@ export const errorStatuses = {
   ...commonErrorStatuses,
   ...accountErrorStatuses,
   ...connectionErrorStatuses,
+  ...mediaErrorStatuses,
 };
 export type ErrorCode = keyof typeof errorStatuses;
 

@@ -100,7 +100,7 @@ export class InMemoryAccountApi {
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
-    const response = { statusText: '', headers: {}, config };
+    const response = { statusText: '', headers: { 'content-type': 'application/json' }, config };
     try {
       return { ...response, status: 200, data: this.handleRequest(config) };
     } catch (error) {

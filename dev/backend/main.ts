@@ -7,6 +7,8 @@ import { fileURLToPath } from 'node:url';
 
 import { systemClock } from '@reencuentro/backend/adapters/clock';
 import { createLogger } from '@reencuentro/backend/adapters/logger';
+import { createDirectoryStorage } from '@reencuentro/backend/adapters/media-storage';
+import { createGorushSender } from '@reencuentro/backend/adapters/push-sender';
 import { loadConfig } from '@reencuentro/backend/config';
 import { createServer } from '@reencuentro/backend/server';
 import { handleShutdownSignals, runCommand, StartupError } from '@reencuentro/backend/startup';
@@ -70,6 +72,8 @@ await runCommand(async () => {
       config: { ...config, PUBLIC_URL: serverUrl },
       clock: systemClock,
       logger: createLogger(config.LOG_LEVEL),
+      mediaStorage: await createDirectoryStorage(config.MEDIA_DIRECTORY),
+      pushSender: createGorushSender(config),
       mailer: new InMemoryMailer(({ to, subject, text }) =>
         console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
       ),

@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import type { Database } from '@reencuentro/backend/adapters/database/connection';
 import { createLogger } from '@reencuentro/backend/adapters/logger';
 import { createSmtpMailer, type MailMessage } from '@reencuentro/backend/adapters/mailer';
+import { createDirectoryStorage } from '@reencuentro/backend/adapters/media-storage';
+import { createGorushSender } from '@reencuentro/backend/adapters/push-sender';
 import { type Environment, loadConfig } from '@reencuentro/backend/config';
 import type { AppContext } from '@reencuentro/backend/context';
 import { createServer, type ServerOptions } from '@reencuentro/backend/server';
@@ -15,6 +17,7 @@ import { createTemporaryDatabase, dropDatabase } from '../backend/databases';
 import { schoolSettings } from '../backend/settings';
 import { FakeClock } from '../fakes/fake-clock';
 import { ApiClient } from './api-client';
+import { startPushGateway, type TestPushGateway } from './push-gateway';
 import { startSmtpServer, type TestSmtpServer } from './smtp-server';
 import { waitUntil } from './wait-until';
 
@@ -24,6 +27,8 @@ export interface TestServer {
   database: Database;
   clock: FakeClock;
   smtp: TestSmtpServer;
+  pushGateway: TestPushGateway;
+  mediaDirectory: string;
   logLines: string[];
   anonymous: ApiClient;
   stop(): Promise<void>;
@@ -33,21 +38,23 @@ export interface TestServerOptions extends ServerOptions {
   settings?: Environment;
 }
 
-/** Starts the real server with its own database, media directory, SMTP server and port. */
+/** Starts the real server with its own database, media directory, SMTP server and push gateway. */
 export async function createTestServer({
   settings,
   ...serverOptions
 }: TestServerOptions = {}): Promise<TestServer> {
-  const [databaseUrl, mediaDirectory, smtp] = await Promise.all([
+  const [databaseUrl, mediaDirectory, smtp, pushGateway] = await Promise.all([
     createTemporaryDatabase(),
     mkdtemp(join(tmpdir(), 'reencuentro-media-')),
     startSmtpServer(),
+    startPushGateway(),
   ]);
   const config = loadConfig({
     ...schoolSettings,
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
     SMTP_URL: smtp.url,
+    PUSH_GATEWAY_URL: pushGateway.url,
     SIGNING_SECRET: randomBytes(32).toString('hex'),
     PUBLIC_URL: 'http://127.0.0.1',
     PORT: '0',
@@ -57,7 +64,14 @@ export async function createTestServer({
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const server = await createServer(
-    { config, clock, logger, mailer: createSmtpMailer(config) },
+    {
+      config,
+      clock,
+      logger,
+      mailer: createSmtpMailer(config),
+      mediaStorage: await createDirectoryStorage(mediaDirectory),
+      pushSender: createGorushSender(config),
+    },
     serverOptions,
   );
   const url = await server.start();
@@ -70,6 +84,8 @@ export async function createTestServer({
     database: server.context.database,
     clock,
     smtp,
+    pushGateway,
+    mediaDirectory,
     logLines,
     anonymous: new ApiClient(url),
     async stop() {
@@ -77,6 +93,7 @@ export async function createTestServer({
       await server.stop();
       await Promise.all([
         smtp.stop(),
+        pushGateway.stop(),
         dropDatabase(databaseUrl),
         rm(mediaDirectory, { recursive: true, force: true }),
       ]);
@@ -97,6 +114,14 @@ export async function waitForJobs({ database, clock }: TestServer): Promise<void
     )`.execute(database);
     return jobIds.length === 0;
   });
+}
+
+/** Runs the failed jobs again without waiting for their backoff. */
+export async function retryFailedJobs(server: TestServer): Promise<void> {
+  await sql`select graphile_worker.reschedule_jobs(
+    array(select id from graphile_worker.jobs where attempts > 0), run_at => now(), attempts => 0
+  )`.execute(server.database);
+  await waitForJobs(server);
 }
 
 /** Waits for the next message to `email` whose subject matches, and removes it from the inbox. */

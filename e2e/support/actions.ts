@@ -1,5 +1,5 @@
 // Screens below the open one stay in the page, hidden, so these helpers match visible elements only.
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -55,4 +55,17 @@ export async function registerApplicant(
   await selectOption(page, 'País', 'Perú');
   await getField(page, 'Ciudad').fill('Lima');
   await getButton(page, 'Enviar solicitud').click();
+}
+
+/** Presses a button that opens the file picker and picks `files`. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, buttonName).click(),
+  ]);
+  await fileChooser.setFiles(files);
 }

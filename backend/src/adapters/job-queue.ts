@@ -2,11 +2,16 @@ import { sql } from 'kysely';
 
 import type { AppContext } from '#context';
 
+// graphile-worker runs lower numbers first.
+const BULK_PRIORITY = 10;
+
 /** Background work. A job that throws is retried with backoff, so `run` must be safe to repeat. */
 export interface Job<Payload = void> {
   name: string;
   /** A crontab expression in UTC, for a job that recurs. */
   schedule?: string;
+  /** Yields to other jobs, so that a large batch does not delay a reset code. */
+  isBulk?: boolean;
   run(context: AppContext, payload: Payload): Promise<void>;
 }
 
@@ -25,6 +30,7 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await sql`select from graphile_worker.add_job(
     ${job.name}, ${JSON.stringify(payload ?? {})}::json,
-    run_at => ${runAt ?? null}::timestamptz, job_key => ${jobKey ?? null}::text
+    run_at => ${runAt ?? null}::timestamptz, job_key => ${jobKey ?? null}::text,
+    priority => ${job.isBulk ? BULK_PRIORITY : 0}::integer
   )`.execute(database);
 }

@@ -75,6 +75,7 @@ test('only the listed routes are open to callers who are not approved', async ({
 
   expect(listRoutes('public')).toEqual([
     'GET /health',
+    'GET /media/{key}',
     'GET /openapi.json',
     'GET /school',
     'POST /auth/login',

@@ -2,6 +2,8 @@ import type { ErrorBody, ErrorCode } from '@reencuentro/contracts/errors';
 
 interface ErrorDetails extends Pick<ErrorBody, 'fields' | 'status'> {
   retryAfterSeconds?: number;
+  /** Logged with a 5xx, never sent. */
+  cause?: unknown;
 }
 
 /** An expected failure; `code` determines the HTTP status. */

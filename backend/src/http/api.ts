@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import type { AccessPolicy, Endpoint } from '@reencuentro/contracts/endpoint';
 import { errorBodySchema } from '@reencuentro/contracts/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -81,6 +82,7 @@ function registerRoute(
 }
 
 export function registerApi(api: FastifyInstance, context: AppContext, routes: Route[]): void {
+  api.register(multipart);
   api.setValidatorCompiler(compileValidator);
   // Parsing drops every key that the contract does not list, so a wide row cannot leak.
   api.setSerializerCompiler<z.ZodType>(

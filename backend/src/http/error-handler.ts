@@ -29,7 +29,10 @@ export function handleError(
   const { code, message, details } = convertToApiError(error);
   const statusCode = errorStatuses[code];
   if (statusCode >= 500) {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    request.log.error(
+      { err: details.cause ?? error, route: request.routeOptions.url },
+      'request failed',
+    );
   }
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   const body: ErrorBody = { code, message, fields: details.fields, status: details.status };

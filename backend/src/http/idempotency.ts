@@ -52,9 +52,9 @@ const claimKey = prepareQuery(
 export function createResource(
   context: ViewerContext,
   insertResource: (context: ViewerContext, id: string) => Promise<unknown>,
+  id: string = randomUUID(),
 ): Promise<string> {
   return runInTransaction(context, async (context) => {
-    const id = randomUUID();
     if (context.idempotency) {
       const [claim] = await claimKey(context.database, {
         ...context.idempotency,

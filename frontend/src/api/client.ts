@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointInput, EndpointOutput } from '@reencuentro/contracts/endpoint';
 import type { ErrorBody } from '@reencuentro/contracts/errors';
 import { buildPath, serverPaths } from '@reencuentro/contracts/links';
-import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { getServices } from '@/services/registry';
@@ -37,11 +37,20 @@ function getIdempotencyKey(fingerprint: string): string {
   return key;
 }
 
+// The error of a file download arrives as bytes.
+function readErrorBody({ data, headers }: AxiosResponse<unknown>): ErrorBody | undefined {
+  if (!String(headers['content-type']).startsWith('application/json')) return undefined;
+  return (
+    data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data
+  ) as ErrorBody;
+}
+
 function convertToRequestError(error: unknown): RequestError {
-  if (!isAxiosError<ErrorBody | undefined>(error)) throw error;
+  if (!isAxiosError(error)) throw error;
   if (error.code === 'ERR_CANCELED') return new RequestError('cancelled');
-  const { status, data } = error.response ?? {};
-  if (data?.code) return new RequestError(data.code, data);
+  const body = error.response && readErrorBody(error.response);
+  if (body?.code) return new RequestError(body.code, body);
+  const status = error.response?.status;
   if (status === 413) return new RequestError('payload_too_large');
   return new RequestError(!status || status >= 502 ? 'offline' : 'internal_error');
 }
@@ -54,7 +63,8 @@ export async function sendRequest<Output>(
 ): Promise<Output> {
   const { serverUrl, httpAdapter } = getServices();
   const url = buildPath(endpoint.path, params);
-  const fingerprint = endpoint.successStatus === 201 && token && JSON.stringify([url, body]);
+  const isJsonCreate = endpoint.successStatus === 201 && !endpoint.isUpload;
+  const fingerprint = isJsonCreate && token && JSON.stringify([url, body]);
   try {
     const response = await axios<Output>({
       adapter: httpAdapter,

@@ -5,7 +5,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { type Theme, themes } from '@/constants/theme';
 import { useSettingsStore } from '@/store/settings';
 
-const ThemeContext = createContext<Theme>(themes.light);
+export const ThemeContext = createContext<Theme>(themes.light);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const appearance = useSettingsStore((state) => state.appearance);

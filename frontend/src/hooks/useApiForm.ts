@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -45,6 +46,16 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     }
   }
 
-  const [submitForm, isSubmitting] = useAction(() => form.handleSubmit(sendValues)());
-  return { ...form, submitForm, isSubmitting };
+  const [prerequisites] = useState(() => new Set<Promise<boolean>>());
+
+  /** A submission waits for `task`, such as a photo's upload, and stops if it resolves to false. */
+  function addPrerequisite(task: Promise<boolean>) {
+    prerequisites.add(task);
+    void task.finally(() => prerequisites.delete(task));
+  }
+
+  const [submitForm, isSubmitting] = useAction(async () => {
+    if ((await Promise.all(prerequisites)).every(Boolean)) await form.handleSubmit(sendValues)();
+  });
+  return { ...form, submitForm, isSubmitting, addPrerequisite };
 }

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
-import type { TokenStorage } from './types';
+import type { MediaPicker, PushService, TokenStorage } from './types';
 
 /** What the app needs from the device. The entry point chooses the implementations. */
 export interface AppServices {
@@ -9,6 +9,8 @@ export interface AppServices {
   /** `xhr` is the axios adapter that reports upload progress. */
   httpAdapter: AxiosAdapter | 'xhr';
   tokenStorage: TokenStorage;
+  mediaPicker: MediaPicker;
+  pushService: PushService;
 }
 
 let currentServices: AppServices | undefined;

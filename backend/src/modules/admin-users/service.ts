@@ -1,4 +1,5 @@
 import type { Page } from '@reencuentro/contracts/common';
+import { linkPaths } from '@reencuentro/contracts/links';
 import type { User, UserStatus } from '@reencuentro/contracts/users';
 
 import type { Database } from '#adapters/database/connection';
@@ -10,7 +11,7 @@ import { lockUser, selectUsers, updateUser, type UserRow } from '#modules/accoun
 import { assertStatus } from '#modules/accounts/service';
 import { deleteSessions } from '#modules/accounts/sessions';
 import { addPhotoUrl } from '#modules/members/summary';
-import { enqueueMail } from '#modules/notifications/mail';
+import { notifyAccountOwner } from '#modules/notifications/delivery';
 
 const oldestFirst = createChronologicalKeyset('users', 'asc');
 
@@ -71,11 +72,10 @@ export function approveApplicant(
     }
     const memberNumber =
       user.gradYear === null ? null : await allocateMemberNumber(context.database, user.gradYear);
-    await enqueueMail(context, id, {
-      subject: 'Tu solicitud fue aprobada',
-      paragraphs: [
-        `Ya eres parte de la comunidad de exalumnos. Tu número de socio es ${memberNumber}.`,
-      ],
+    await notifyAccountOwner(context, id, {
+      title: 'Tu solicitud fue aprobada',
+      body: `Ya eres parte de la comunidad de exalumnos. Tu número de socio es ${memberNumber}.`,
+      targetRoute: linkPaths.credential,
     });
     return updateUser(context.database, id, {
       status: 'approved',
@@ -88,11 +88,10 @@ export function approveApplicant(
 export function rejectApplicant(context: AppContext, id: string, reason: string): Promise<UserRow> {
   return runInTransaction(context, async (context) => {
     assertStatus(await lockUser(context.database, id), 'pending');
-    await enqueueMail(context, id, {
-      subject: 'No pudimos aprobar tu solicitud',
-      paragraphs: [
-        `Puedes corregir tus datos en la aplicación y enviarla de nuevo. Motivo: ${reason}`,
-      ],
+    await notifyAccountOwner(context, id, {
+      title: 'No pudimos aprobar tu solicitud',
+      body: `Puedes corregir tus datos en la aplicación y enviarla de nuevo. Motivo: ${reason}`,
+      targetRoute: linkPaths.wall,
     });
     return updateUser(context.database, id, { status: 'rejected', rejectReason: reason });
   });
@@ -104,11 +103,10 @@ export function suspendMember(context: AppContext, id: string, reason: string): 
     const user = await lockUser(context.database, id);
     assertStatus(user, 'approved');
     await assertNotLastAdmin(context.database, user);
-    await enqueueMail(context, id, {
-      subject: 'Tu cuenta fue suspendida',
-      paragraphs: [
-        `Si crees que es un error, escribe a ${context.config.SUPPORT_EMAIL}. Motivo: ${reason}`,
-      ],
+    await notifyAccountOwner(context, id, {
+      title: 'Tu cuenta fue suspendida',
+      body: `Si crees que es un error, escribe a ${context.config.SUPPORT_EMAIL}. Motivo: ${reason}`,
+      targetRoute: linkPaths.wall,
     });
     return updateUser(context.database, id, { status: 'suspended', suspendReason: reason });
   });
@@ -118,9 +116,10 @@ export function reinstateMember(context: AppContext, id: string): Promise<UserRo
   return runInTransaction(context, async (context) => {
     assertStatus(await lockUser(context.database, id), 'suspended');
     await deleteSessions(context, id);
-    await enqueueMail(context, id, {
-      subject: 'Tu cuenta vuelve a estar activa',
-      paragraphs: ['Ya puedes iniciar sesión de nuevo.'],
+    await notifyAccountOwner(context, id, {
+      title: 'Tu cuenta vuelve a estar activa',
+      body: 'Ya puedes iniciar sesión de nuevo.',
+      targetRoute: linkPaths.wall,
     });
     return updateUser(context.database, id, { status: 'approved', suspendReason: null });
   });

@@ -5,7 +5,7 @@ import { prepareQuery } from '#adapters/database/prepared';
 import type { ViewerContext } from '#context';
 import { requireFound } from '#http/api-error';
 
-import { fromVisiblePosts, type PostPlaceholders } from './queries';
+import { selectVisiblePosts, type PostPlaceholders } from './queries';
 
 // One statement checks visibility and writes. Its snapshot precedes the trigger that updates
 // like_count, so the result adds the change itself.
@@ -16,7 +16,7 @@ function prepareLikeChange(
   return prepareQuery((database, { viewerId, postId }: PostPlaceholders) =>
     database
       .with('post', () =>
-        fromVisiblePosts(database, viewerId)
+        selectVisiblePosts(database, viewerId)
           .select(['posts.id', 'posts.likeCount'])
           .where('posts.id', '=', postId),
       )

@@ -8,7 +8,7 @@ import { isContentVisible } from '#visibility/predicates';
 
 export type PostPlaceholders = Placeholders<{ viewerId: string; postId: string }>;
 
-export function fromVisiblePosts(database: Database, viewerId: Expression<string>) {
+export function selectVisiblePosts(database: Database, viewerId: Expression<string>) {
   return database
     .selectFrom('posts')
     .innerJoin('users as author', 'author.id', 'posts.authorId')
@@ -16,7 +16,7 @@ export function fromVisiblePosts(database: Database, viewerId: Expression<string
 }
 
 function selectPosts(database: Database, viewerId: Expression<string>) {
-  return fromVisiblePosts(database, viewerId).select([
+  return selectVisiblePosts(database, viewerId).select([
     'posts.id',
     'posts.authorId',
     'posts.text',
@@ -41,5 +41,5 @@ export const selectPost = prepareQuery((database, { viewerId, postId }: PostPlac
 );
 
 export const selectPostAuthor = prepareQuery((database, { viewerId, postId }: PostPlaceholders) =>
-  fromVisiblePosts(database, viewerId).select('posts.authorId').where('posts.id', '=', postId),
+  selectVisiblePosts(database, viewerId).select('posts.authorId').where('posts.id', '=', postId),
 );

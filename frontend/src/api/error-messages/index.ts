@@ -2,6 +2,7 @@ import { RequestError, type RequestErrorCode } from '@/api/request-error';
 
 import { accountErrorMessages } from './accounts';
 import { connectionErrorMessages } from './connections';
+import { mediaErrorMessages } from './media';
 
 const SUSPENSION_MESSAGE = 'Tu cuenta está suspendida. Te enviamos el motivo por correo.';
 
@@ -21,6 +22,7 @@ const errorMessages: Record<RequestErrorCode, string> = {
   service_unavailable: 'El servicio no está disponible ahora. Inténtalo en unos minutos.',
   ...accountErrorMessages,
   ...connectionErrorMessages,
+  ...mediaErrorMessages,
 };
 
 /** A newer server may send a code that this build does not know. */

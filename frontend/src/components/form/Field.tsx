@@ -7,7 +7,11 @@ import { Text } from '@/components/ui/Text';
 
 /** What every form field takes. `form` is the result of `useApiForm`. */
 export interface FieldProps<Input extends FieldValues, Output> {
-  form: { control: Control<Input, unknown, Output>; submitForm: () => void };
+  form: {
+    control: Control<Input, unknown, Output>;
+    submitForm: () => void;
+    addPrerequisite: (task: Promise<boolean>) => void;
+  };
   name: Path<Input>;
   label: string;
   hint?: string;

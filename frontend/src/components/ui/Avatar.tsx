@@ -1,7 +1,7 @@
 import type { MemberSummary } from '@reencuentro/contracts/users';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { MediaImage } from '@/components/media/MediaImage';
 import { createStyles } from '@/contexts/theme';
 
 import { Text } from './Text';
@@ -45,7 +45,11 @@ export function Avatar({ member: { fullName, photoKey, photoUrl }, size = 42 }: 
         {getInitials(fullName)}
       </Text>
       {photoKey && photoUrl && (
-        <Image source={{ uri: photoUrl, cacheKey: photoKey }} style={StyleSheet.absoluteFill} />
+        <MediaImage
+          media={{ key: photoKey, url: photoUrl }}
+          size="thumbnail"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -1,0 +1,41 @@
+import { del as deleteEntry, get as getEntry, set as setEntry } from 'idb-keyval';
+
+import type { LocalFile } from './types';
+
+export async function readBlob({ uri }: LocalFile): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export async function createUploadForm(file: LocalFile): Promise<FormData> {
+  const form = new FormData();
+  form.append('file', await readBlob(file), 'upload');
+  return form;
+}
+
+export function releaseFile({ uri }: LocalFile): void {
+  URL.revokeObjectURL(uri);
+}
+
+export async function storeFile(id: string, file: LocalFile): Promise<void> {
+  await setEntry(id, await readBlob(file));
+}
+
+export async function getStoredFileUri(id: string): Promise<string | undefined> {
+  const blob = await getEntry<Blob>(id);
+  return blob && URL.createObjectURL(blob);
+}
+
+export function deleteStoredFile(id: string): Promise<void> {
+  return deleteEntry(id);
+}
+
+export async function exportFile(
+  fileName: string,
+  mimeType: string,
+  contents: ArrayBuffer,
+): Promise<void> {
+  const href = URL.createObjectURL(new Blob([contents], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  // Safari reads the URL after the click has returned.
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}

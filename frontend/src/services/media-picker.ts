@@ -1,0 +1,62 @@
+import { MAX_PHOTO_EDGE } from '@reencuentro/contracts/media';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+
+import type { MediaPicker } from './types';
+
+export const mediaPicker: MediaPicker = {
+  async pickMedia(kind, maxCount) {
+    if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: kind === 'photo' ? 'images' : 'videos',
+      allowsMultipleSelection: maxCount > 1,
+      // 0 means no limit.
+      selectionLimit: Number.isFinite(maxCount) ? maxCount : 0,
+      orderedSelection: true,
+      // Asks iOS for H.264, which every member's device plays, instead of HEVC.
+      preferredAssetRepresentationMode:
+        kind === 'video'
+          ? UIImagePickerPreferredAssetRepresentationMode.Compatible
+          : UIImagePickerPreferredAssetRepresentationMode.Current,
+    });
+    return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, duration }) => ({
+      uri,
+      name: fileName ?? kind,
+      mimeType: mimeType ?? 'application/octet-stream',
+      byteCount: fileSize,
+      durationSeconds: duration ? duration / 1000 : undefined,
+    }));
+  },
+
+  async resizePhoto(photo) {
+    const context = ImageManipulator.manipulate(photo.uri);
+    let image = await context.renderAsync();
+    try {
+      if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE) {
+        context.resize(
+          image.width > image.height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE },
+        );
+        const resizedImage = await context.renderAsync();
+        image.release();
+        image = resizedImage;
+      }
+      // JPEG would turn a PNG's transparency black; the server flattens it onto white.
+      const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+      const { uri } = await image.saveAsync({ format, compress: 0.9 });
+      return { uri, name: photo.name, mimeType: `image/${format}` };
+    } finally {
+      image.release();
+      context.release();
+    }
+  },
+
+  async extractPoster(video) {
+    const { uri } = await getThumbnailAsync(video.uri, { quality: 0.8 });
+    return { uri, name: 'poster.jpg', mimeType: 'image/jpeg' };
+  },
+};
