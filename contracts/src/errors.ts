@@ -4,6 +4,11 @@ import { accountErrorStatuses } from './accounts';
 import { commonErrorStatuses } from './common';
 import { connectionErrorStatuses } from './connections';
 import { mediaErrorStatuses } from './media';
+import { memberErrorStatuses } from './members';
+import { eventErrorStatuses } from './events';
+import { albumErrorStatuses } from './albums';
+import { opportunityErrorStatuses } from './opportunities';
+import { tournamentErrorStatuses } from './tournaments';
 import { userStatusSchema } from './users';
 
 /** The HTTP status of every error code. */
@@ -11,6 +16,11 @@ export const errorStatuses = {
   ...commonErrorStatuses,
   ...accountErrorStatuses,
   ...connectionErrorStatuses,
+  ...memberErrorStatuses,
+  ...eventErrorStatuses,
+  ...albumErrorStatuses,
+  ...opportunityErrorStatuses,
+  ...tournamentErrorStatuses,
   ...mediaErrorStatuses,
 };
 export type ErrorCode = keyof typeof errorStatuses;

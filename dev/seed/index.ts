@@ -3,6 +3,10 @@ import { type AppContext, runInTransaction } from '@reencuentro/backend/context'
 
 import { discardTransactionJobs } from '../backend/jobs';
 import { seedAccounts } from './accounts';
+import { seedEvents } from './events';
+import { seedAlbums } from './albums';
+import { seedOpportunities } from './opportunities';
+import { seedTournaments } from './tournaments';
 import { seedPosts } from './posts';
 
 /** Fills a database that has no accounts with a fictional school, in one transaction. */
@@ -11,6 +15,10 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   faker.seed(1950);
   await runInTransaction(context, async (context) => {
     const seed = await seedAccounts(context);
+    await seedEvents(seed);
+    await seedAlbums(seed);
+    await seedOpportunities(seed);
+    await seedTournaments(seed);
     await seedPosts(seed);
     // Seeding sends no mail.
     await discardTransactionJobs(context.database);

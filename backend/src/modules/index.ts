@@ -6,6 +6,12 @@ import { connectionsModule } from './connections/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { postsModule } from './posts/routes';
+import { membersModule } from './members/routes';
+import { credentialsModule } from './credentials/routes';
+import { eventsModule } from './events/routes';
+import { albumsModule } from './albums/routes';
+import { opportunitiesModule } from './opportunities/routes';
+import { tournamentsModule } from './tournaments/routes';
 import { schoolModule } from './school/routes';
 
 export const serverModules: ServerModule[] = [
@@ -15,5 +21,11 @@ export const serverModules: ServerModule[] = [
   mediaModule,
   notificationsModule,
   postsModule,
+  membersModule,
+  credentialsModule,
+  eventsModule,
+  albumsModule,
+  opportunitiesModule,
+  tournamentsModule,
   schoolModule,
 ];

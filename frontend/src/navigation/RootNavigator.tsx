@@ -5,7 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { useSessionStore } from '@/store/session';
 
 import type { RouteEntry } from './linking';
-import { memberRoutes } from './routes';
+import { communityRoutes } from './routes';
 import { applicantRoutes, guestRoutes } from './routes/accounts';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -14,7 +14,7 @@ import { TabNavigator } from './TabNavigator';
 if (Platform.OS === 'web') enableScreens();
 
 const tabsRoute = { path: linkPaths.wall, title: 'Muro', component: TabNavigator };
-const adminEntries = Object.entries({ Tabs: tabsRoute, ...memberRoutes }) as RouteEntry[];
+const adminEntries = Object.entries({ Tabs: tabsRoute, ...communityRoutes }) as RouteEntry[];
 
 const routeEntriesByAudience = {
   guest: Object.entries(guestRoutes) as RouteEntry[],

@@ -2,6 +2,11 @@ import { RequestError, type RequestErrorCode } from '@/api/request-error';
 
 import { accountErrorMessages } from './accounts';
 import { connectionErrorMessages } from './connections';
+import { memberErrorMessages } from './members';
+import { eventErrorMessages } from './events';
+import { albumErrorMessages } from './albums';
+import { opportunityErrorMessages } from './opportunities';
+import { tournamentErrorMessages } from './tournaments';
 import { mediaErrorMessages } from './media';
 
 const SUSPENSION_MESSAGE = 'Tu cuenta está suspendida. Te enviamos el motivo por correo.';
@@ -22,6 +27,11 @@ const errorMessages: Record<RequestErrorCode, string> = {
   service_unavailable: 'El servicio no está disponible ahora. Inténtalo en unos minutos.',
   ...accountErrorMessages,
   ...connectionErrorMessages,
+  ...memberErrorMessages,
+  ...eventErrorMessages,
+  ...albumErrorMessages,
+  ...opportunityErrorMessages,
+  ...tournamentErrorMessages,
   ...mediaErrorMessages,
 };
 

@@ -1,0 +1,3 @@
+import type { SeedContext } from './context';
+
+export async function seedAlbums(_seed: SeedContext): Promise<void> {}
