@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { describeRule, idSchema } from './common';
 import { countrySchema } from './countries';
 import type { Endpoints } from './endpoint';
 import { createOptionalLineSchema, createOptionalParagraphSchema } from './text';
@@ -63,7 +64,24 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
+/** Drops the separators of a phone number: `+56 9 1234-5678` gives `+56912345678`. */
+export function normalizePhone(phone: string): string {
+  return phone.replace(/[\s().\p{Pd}\p{Cf}]/gu, '');
+}
+
+// Members live in many countries, and a WhatsApp link needs the country code.
+const phoneSchema = createOptionalLineSchema(30).refine(
+  (phone) => !phone || /^\+[1-9]\d{6,14}$/.test(normalizePhone(phone)),
+  describeRule('invalid_phone', 'must be an international number that starts with +'),
+);
+
 export const profileUpdateSchema = applicationSchema.partial().extend({
+  photoKey: idSchema.nullable().optional(),
+  nickname: createOptionalLineSchema(40),
+  nameAtSchool: createOptionalLineSchema(120),
+  phone: phoneSchema,
+  sharesEmail: z.boolean().optional(),
+  sharesPhone: z.boolean().optional(),
   company: createOptionalLineSchema(100),
   career: createOptionalLineSchema(100),
   jobTitle: createOptionalLineSchema(100),

@@ -44,6 +44,12 @@ export const userSchema = memberSummarySchema.extend({
   career: z.string().nullable(),
   jobTitle: z.string().nullable(),
   bio: z.string().nullable(),
+  nickname: z.string().nullable(),
+  nameAtSchool: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** Whether the member's connections see `email` and `phone`. */
+  sharesEmail: z.boolean(),
+  sharesPhone: z.boolean(),
   status: userStatusSchema,
   rejectReason: z.string().nullable(),
   suspendReason: z.string().nullable(),

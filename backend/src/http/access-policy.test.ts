@@ -74,6 +74,7 @@ test('only the listed routes are open to callers who are not approved', async ({
       .sort();
 
   expect(listRoutes('public')).toEqual([
+    'GET /credentials/{code}/photo',
     'GET /health',
     'GET /media/{key}',
     'GET /openapi.json',
@@ -82,6 +83,7 @@ test('only the listed routes are open to callers who are not approved', async ({
     'POST /auth/register',
     'POST /auth/reset-confirm',
     'POST /auth/reset-request',
+    'POST /credentials/verify',
   ]);
   for (const route of listRoutes('authenticated')) expect(route).toMatch(/ \/(me\b|auth\/logout$)/);
   expect(listRoutes('member').filter((route) => route.includes('/admin/'))).toEqual([]);

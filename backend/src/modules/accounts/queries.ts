@@ -4,7 +4,9 @@ import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '#adapters/database/connection';
 import { isConstraintViolation } from '#adapters/database/errors';
 import type { Users } from '#adapters/database/schema.generated';
+import { runInTransaction } from '#context';
 import { createFieldError, requireFound } from '#http/api-error';
+import { buildSearchColumns, SEARCHED_FIELDS } from '#modules/members/search-document';
 
 export type UserRow = Omit<User, 'photoUrl'>;
 
@@ -21,6 +23,11 @@ export const userColumns = [
   'users.career',
   'users.jobTitle',
   'users.bio',
+  'users.nickname',
+  'users.nameAtSchool',
+  'users.phone',
+  'users.sharesEmail',
+  'users.sharesPhone',
   'users.status',
   'users.role',
   'users.rejectReason',
@@ -49,7 +56,7 @@ export async function insertUser(database: Database, values: Insertable<Users>):
   try {
     return await database
       .insertInto('users')
-      .values(values)
+      .values({ ...values, ...buildSearchColumns(values) })
       .returning(userColumns)
       .executeTakeFirstOrThrow();
   } catch (error) {
@@ -63,10 +70,12 @@ export function updateUser(
   id: string,
   values: Updateable<Users>,
 ): Promise<UserRow> {
-  return database
-    .updateTable('users')
-    .set(values)
-    .where('id', '=', id)
-    .returning(userColumns)
-    .executeTakeFirstOrThrow();
+  return runInTransaction({ database }, async ({ database }) => {
+    const update = database.updateTable('users').where('id', '=', id);
+    const user = await update.set(values).returning(userColumns).executeTakeFirstOrThrow();
+    if (SEARCHED_FIELDS.some((field) => values[field] !== undefined)) {
+      await update.set(buildSearchColumns(user)).execute();
+    }
+    return user;
+  });
 }

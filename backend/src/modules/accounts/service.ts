@@ -5,6 +5,7 @@ import { MIN_GRAD_YEAR, type User, type UserStatus } from '@reencuentro/contract
 import { type AppContext, runInTransaction, type ViewerContext } from '#context';
 import { ApiError, createFieldError, requireFound } from '#http/api-error';
 import { createStatusError } from '#http/authentication';
+import { replaceMedia } from '#modules/media/service';
 import { addPhotoUrl } from '#modules/members/summary';
 
 import { authenticateUser, hashPassword } from './passwords';
@@ -97,6 +98,10 @@ export function updateOwnAccount(context: ViewerContext, update: ProfileUpdate):
   if (update.gradYear !== undefined) assertGradYear(context, update.gradYear);
   return runInTransaction(context, async (context) => {
     const user = await lockUser(context.database, context.viewer.id);
+    await replaceMedia(context, user.photoKey, update.photoKey, {
+      targetId: user.id,
+      fieldName: 'photoKey',
+    });
     const changes: Partial<UserRow> =
       user.status === 'approved' ? deferVerifiedFields(user, update) : update;
     const needsNewReview = REVIEWED_FIELDS.some(

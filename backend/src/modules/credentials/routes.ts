@@ -1,3 +1,20 @@
-import type { ServerModule } from '#http/routes';
+import { credentialEndpoints } from '@reencuentro/contracts/credentials';
 
-export const credentialsModule: ServerModule = { routes: [] };
+import { implementEndpoints, type ServerModule } from '#http/routes';
+
+import { deleteExpiredCodesJob, getCredential, getLiveCode } from './service';
+import { sendHolderPhoto, verifyCode } from './verification';
+
+export const credentialsModule: ServerModule = {
+  routes: implementEndpoints(credentialEndpoints, {
+    getCredential,
+    getCredentialCode: getLiveCode,
+    async verifyCredential(context, { body, ip }) {
+      const holder = await verifyCode(context, body.code, ip);
+      return { valid: holder !== undefined, ...holder };
+    },
+    getCredentialPhoto: (context, { params }, reply) =>
+      sendHolderPhoto(context, reply, params.code),
+  }),
+  jobs: [deleteExpiredCodesJob],
+};
