@@ -1,1 +1,17 @@
-export const tournamentErrorMessages = {};
+export const tournamentErrorMessages = {
+  team_not_in_tournament: 'Ese equipo no participa en este torneo.',
+  champion_requires_finished: 'Solo un torneo finalizado puede tener campeón.',
+  player_not_member: 'Esta persona ya no forma parte de la comunidad.',
+  same_team: 'Un equipo no puede jugar contra sí mismo.',
+  score_required: 'Anota el marcador de los dos equipos.',
+  penalties_required: 'Anota los penales de los dos equipos: debe haber un ganador.',
+  penalties_not_allowed: 'Solo hay penales cuando una eliminatoria termina en empate.',
+  rounds_overlap: 'Si todo se juega el mismo día, deja tiempo entre los partidos.',
+  team_name_taken: 'Ya hay un equipo con ese nombre en este torneo.',
+  team_limit_reached: 'Este torneo ya tiene el máximo de equipos.',
+  team_has_played: 'No puedes eliminar un equipo que ya jugó. Elimina antes sus resultados.',
+  player_on_other_team: 'Ya juega en otro equipo de este torneo.',
+  too_few_teams: 'Hacen falta al menos dos equipos; si usas grupos, dos en cada uno.',
+  schedule_exists: 'Este torneo ya tiene un calendario.',
+  schedule_started: 'Ya hay partidos jugados. Agrega los que falten uno por uno.',
+};
