@@ -9,6 +9,7 @@ import { eventErrorStatuses } from './events';
 import { albumErrorStatuses } from './albums';
 import { opportunityErrorStatuses } from './opportunities';
 import { tournamentErrorStatuses } from './tournaments';
+import { postErrorStatuses } from './posts';
 import { userStatusSchema } from './users';
 
 /** The HTTP status of every error code. */
@@ -22,6 +23,7 @@ export const errorStatuses = {
   ...opportunityErrorStatuses,
   ...tournamentErrorStatuses,
   ...mediaErrorStatuses,
+  ...postErrorStatuses,
 };
 export type ErrorCode = keyof typeof errorStatuses;
 

@@ -1,14 +1,70 @@
 import { z } from 'zod';
 
-import { createPageSchema, idParamsSchema, pageQuerySchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  describeRule,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
 import type { Endpoints } from './endpoint';
-import { createParagraphSchema } from './text';
-import { memberSummarySchema } from './users';
+import { mediaKindSchema, mediaSchema } from './media';
+import { newPollSchema, pollSchema } from './polls';
+import { createParagraphSchema, storableStringSchema } from './text';
+import { gradYearQuerySchema, memberSummarySchema } from './users';
 
 export const MAX_POST_LENGTH = 2000;
+export const MAX_POST_PHOTOS = 6;
 export const MAX_COMMENT_LENGTH = 500;
+const MAX_MENTIONS = 200;
 
-export const newPostSchema = z.object({ text: createParagraphSchema(MAX_POST_LENGTH) });
+export const postErrorStatuses = {
+  empty_post: 400,
+  mention_not_connected: 400,
+  duplicate_poll_option: 400,
+  poll_closed: 409,
+} as const;
+
+/** `start` and `end` are `text.slice` offsets. */
+const mentionSchema = z.object({ userId: idSchema, start: z.int().min(0), end: z.int().min(0) });
+export type Mention = z.infer<typeof mentionSchema>;
+
+function areMentionsValid(text: string, mentions: Mention[]): boolean {
+  const splitsCharacter = (offset: number) => /[\udc00-\udfff]/.test(text.charAt(offset));
+  return [...mentions]
+    .sort((left, right) => left.start - right.start)
+    .every(
+      ({ start, end }, index, sortedMentions) =>
+        (sortedMentions[index - 1]?.end ?? 0) <= start &&
+        start < end &&
+        end <= text.length &&
+        ![start, end].some(splitsCharacter),
+    );
+}
+
+export const newPostSchema = z
+  .object({
+    // Not trimmed, because that would move the mentions' offsets.
+    text: storableStringSchema.max(MAX_POST_LENGTH).default(''),
+    /** Photos, or one video in a tournament's community. */
+    mediaKeys: z.array(idSchema).max(MAX_POST_PHOTOS).default([]),
+    /** A photo that shows until the video plays. */
+    posterKey: idSchema.nullish(),
+    mentions: z.array(mentionSchema).max(MAX_MENTIONS).default([]),
+    poll: newPollSchema.nullish(),
+    tournamentId: idSchema.nullish(),
+  })
+  .refine(
+    ({ text, mediaKeys }) => text.trim() !== '' || mediaKeys.length > 0,
+    describeRule('empty_post', 'must not be blank in a post without media', ['text']),
+  )
+  .refine(
+    ({ text, mentions }) => areMentionsValid(text, mentions),
+    describeRule('invalid_input', 'must be disjoint ranges of whole characters in text', [
+      'mentions',
+    ]),
+  );
 export type NewPost = z.output<typeof newPostSchema>;
 
 const likeStateSchema = z.object({ liked: z.boolean(), likeCount: z.number() });
@@ -18,7 +74,16 @@ const postSchema = likeStateSchema.extend({
   id: z.string(),
   authorId: z.string(),
   author: memberSummarySchema,
+  scope: z.enum(['wall', 'tournament']),
+  tournamentId: z.string().nullable(),
   text: z.string(),
+  mediaType: mediaKindSchema,
+  mediaKeys: z.array(z.string()),
+  media: z.array(mediaSchema),
+  poster: mediaSchema.nullable(),
+  mentionIds: z.array(z.string()),
+  mentions: z.array(mentionSchema),
+  poll: pollSchema.nullable(),
   commentCount: z.number(),
   createdAt: timestampSchema,
 });
@@ -36,12 +101,19 @@ const commentSchema = z.object({
 });
 export type Comment = z.infer<typeof commentSchema>;
 
+const feedQuerySchema = pageQuerySchema.extend({
+  tournamentId: idSchema.optional(),
+  /** Only posts by members of this class. */
+  gradYear: gradYearQuerySchema.optional(),
+});
+export type FeedQuery = z.output<typeof feedQuerySchema>;
+
 export const postEndpoints = {
   listPosts: {
     method: 'GET',
     path: '/posts',
-    summary: 'List posts, newest first',
-    query: pageQuerySchema,
+    summary: "List the wall's posts, or a tournament's, newest first",
+    query: feedQuerySchema,
     response: createPageSchema(postSchema),
   },
   createPost: {
@@ -78,6 +150,21 @@ export const postEndpoints = {
     summary: "Remove the caller's like",
     params: idParamsSchema,
     response: likeStateSchema,
+  },
+  voteInPoll: {
+    method: 'PUT',
+    path: '/posts/:id/vote',
+    summary: "Cast or change the caller's vote",
+    params: idParamsSchema,
+    body: z.object({ optionId: idSchema }),
+    response: postSchema,
+  },
+  suggestMentions: {
+    method: 'GET',
+    path: '/mention-suggestions',
+    summary: "List the caller's connections whose name matches q",
+    query: z.object({ q: z.string().max(200).default('') }),
+    response: z.object({ items: z.array(memberSummarySchema) }),
   },
   listComments: {
     method: 'GET',

@@ -1,45 +1,67 @@
 import { fakerES as faker } from '@faker-js/faker';
+import type { ViewerContext } from '@reencuentro/backend/context';
 import { createComment } from '@reencuentro/backend/modules/posts/comments';
 import { setPostLiked } from '@reencuentro/backend/modules/posts/likes';
+import { saveVote } from '@reencuentro/backend/modules/posts/polls';
 import { createPost } from '@reencuentro/backend/modules/posts/service';
 
+import { readAsset } from '../assets/index';
 import { impersonateUser, type SeedContext } from './context';
+import { seedIllustration, seedUpload } from './media';
+import { type SeedPost, TOURNAMENT_POSTS, WALL_POSTS } from './post-content';
 
-const WALL_POSTS = [
-  {
-    text: '¡Veinte años después, de vuelta en el patio! Los álamos están enormes y la campana suena igual.',
-    comments: ['¡Qué recuerdos!', 'La próxima vez avisen y me sumo.'],
-  },
-  {
-    text: '¿Alguien sabe de la profesora Inés, de Biología? Quiero contarle que por ella terminé estudiando Medicina.',
-    comments: ['Vive en Valdivia y sigue igual de enérgica. Te paso el contacto de su hija.'],
-  },
-  {
-    text: 'Me mudo a Madrid en marzo. Si hay exalumnos por allá, ¡armemos un café!',
-    comments: ['Somos varios. Nos juntamos el primer jueves de cada mes.', '¡Te esperamos!'],
-  },
-  {
-    text: 'Ordenando la casa de mis papás encontré el anuario completo. Prometo escanearlo, aunque varios peinados no lo merecen.',
-    comments: ['Pago por que no publiques la página 34.'],
-  },
-];
-
-export async function seedPosts({ context, members }: SeedContext): Promise<void> {
-  for (const [index, { text, comments }] of WALL_POSTS.entries()) {
-    const hoursAgo = 2 + index * 19;
-    const post = await createPost(
-      impersonateUser(context, faker.helpers.arrayElement(members), hoursAgo),
-      { text },
-    );
-    for (const member of faker.helpers.arrayElements(members, { min: 3, max: 50 })) {
-      await setPostLiked(impersonateUser(context, member), post.id, true);
-    }
-    for (const comment of comments) {
-      await createComment(
-        impersonateUser(context, faker.helpers.arrayElement(members), hoursAgo - 1),
-        post.id,
-        comment,
-      );
-    }
+async function uploadPostMedia(context: ViewerContext, { scenes = [], hasVideo }: SeedPost) {
+  if (hasVideo) {
+    return {
+      mediaKeys: [await seedUpload(context, await readAsset('goal.mp4'))],
+      posterKey: await seedUpload(context, await readAsset('goal-poster.jpg')),
+    };
   }
+  const mediaKeys = [];
+  for (const scene of scenes) mediaKeys.push(await seedIllustration(context, scene));
+  return { mediaKeys };
+}
+
+async function seedPost(
+  seed: SeedContext,
+  content: SeedPost,
+  index: number,
+  tournamentId?: string,
+) {
+  const { context, admin, testMember, members, connections } = seed;
+  const hoursAgo = 2 + index * 19;
+  const author = impersonateUser(
+    context,
+    content.isOfficial ? admin : (connections[index] ?? admin),
+    hoursAgo,
+  );
+  const mentionLabel = `@${testMember.fullName}`;
+  const start = content.text.indexOf('{mention}');
+  const post = await createPost(author, {
+    text: content.text.replace('{mention}', mentionLabel),
+    mentions: start < 0 ? [] : [{ userId: testMember.id, start, end: start + mentionLabel.length }],
+    poll: content.pollOptions && { options: content.pollOptions, durationDays: 5 },
+    tournamentId,
+    ...(await uploadPostMedia(author, content)),
+  });
+
+  for (const member of faker.helpers.arrayElements(members, { min: 8, max: 50 })) {
+    const reader = impersonateUser(context, member);
+    await setPostLiked(reader, post.id, true);
+    if (post.poll) await saveVote(reader, post, faker.helpers.arrayElement(post.poll.options).id);
+  }
+  for (const comment of content.comments ?? []) {
+    await createComment(
+      impersonateUser(context, faker.helpers.arrayElement(members), hoursAgo - 1),
+      post.id,
+      comment,
+    );
+  }
+}
+
+export async function seedPosts(seed: SeedContext, activeTournamentId?: string): Promise<void> {
+  for (const [index, content] of WALL_POSTS.entries()) await seedPost(seed, content, index);
+  if (!activeTournamentId) return;
+  for (const [index, content] of TOURNAMENT_POSTS.entries())
+    await seedPost(seed, content, index, activeTournamentId);
 }

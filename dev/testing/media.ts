@@ -28,3 +28,9 @@ export async function listStoredFiles({ mediaDirectory }: TestServer): Promise<s
   const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }
+
+export async function downloadMedia(url: string): Promise<Buffer> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`media download returned ${response.status}`);
+  return Buffer.from(await response.arrayBuffer());
+}

@@ -50,13 +50,17 @@ export async function uploadFile<E extends Endpoint & { isUpload: true }>(
   }
 }
 
-/** Resizes a picked photo on the device and uploads the copy. */
-export async function uploadPhoto(photo: LocalFile, options?: UploadOptions): Promise<Media> {
-  const resizedPhoto = await getServices()
+export function resizePhoto(photo: LocalFile): Promise<LocalFile> {
+  return getServices()
     .mediaPicker.resizePhoto(photo)
     .catch(() => {
       throw new RequestError('unreadable_media');
     });
+}
+
+/** Resizes a picked photo on the device and uploads the copy. */
+export async function uploadPhoto(photo: LocalFile, options?: UploadOptions): Promise<Media> {
+  const resizedPhoto = await resizePhoto(photo);
   return uploadFile(mediaEndpoints.uploadMedia, {}, resizedPhoto, options).finally(() =>
     releaseFile(resizedPhoto),
   );

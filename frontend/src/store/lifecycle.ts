@@ -12,6 +12,8 @@ import { getServices } from '@/services/registry';
 import { clearCache, expireQueries } from './cache';
 import { restoreCache, startCachePersistence } from './cache-persistence';
 import { setIsOffline, useConnectivityStore } from './connectivity';
+import { useDraftStore } from './drafts';
+import { startNotificationDelivery, synchronizeNotifications } from './notification-delivery';
 import { getSessionToken, useSessionStore, useTokenStore } from './session';
 import { endRevokedSessions, refreshCurrentUser, refreshSchool, signOut } from './session-actions';
 import { useSettingsStore } from './settings';
@@ -24,6 +26,7 @@ export async function restoreState(): Promise<void> {
     useSettingsStore.persist.rehydrate(),
     useTokenStore.persist.rehydrate(),
     useSessionStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
     restoreCache(),
   ]);
   // The two stores can disagree: the iOS keychain survives a reinstall, for example.
@@ -36,7 +39,12 @@ export async function restoreState(): Promise<void> {
 }
 
 function synchronizeAccount(): void {
-  void Promise.allSettled([refreshSchool(), refreshCurrentUser(), endRevokedSessions()]);
+  void Promise.allSettled([
+    refreshSchool(),
+    refreshCurrentUser(),
+    endRevokedSessions(),
+    synchronizeNotifications(),
+  ]);
 }
 
 function resumeSynchronization(): void {
@@ -64,6 +72,7 @@ export function startSynchronization(): () => void {
     () => clearInterval(probeTimer),
     () => appStateSubscription.remove(),
     startCachePersistence(),
+    startNotificationDelivery(),
     addNetworkListener(({ isConnected }) =>
       isConnected === false ? setIsOffline(true) : probeServer(),
     ),

@@ -1,6 +1,7 @@
 import { type Comment, type NewPost, type Post, postEndpoints } from '@reencuentro/contracts/posts';
 
 import { callApi } from '@/api/client';
+import { hasErrorCode } from '@/api/request-error';
 import { showErrorToast } from '@/utils/toast';
 
 import {
@@ -17,9 +18,28 @@ import {
 export const postEntity = defineEntityType<Post>('post');
 export const commentEntity = defineEntityType<Comment>('comment');
 
-export async function publishPost(body: NewPost): Promise<void> {
-  putEntity(postEntity, await callApi(postEndpoints.createPost, { body }));
+export async function publishPost(body: NewPost, idempotencyKey: string): Promise<void> {
+  putEntity(postEntity, await callApi(postEndpoints.createPost, { body }, { idempotencyKey }));
   invalidateQueries(postEndpoints.listPosts);
+}
+
+export async function refreshPost(id: string): Promise<Post> {
+  const post = await callApi(postEndpoints.getPost, { params: { id } });
+  putEntity(postEntity, post);
+  return post;
+}
+
+export async function voteInPoll(id: string, optionId: string): Promise<void> {
+  try {
+    putEntity(
+      postEntity,
+      await callApi(postEndpoints.voteInPoll, { params: { id }, body: { optionId } }),
+    );
+  } catch (error) {
+    // The poll closed while it was on screen, so its results are now available.
+    if (hasErrorCode(error, 'poll_closed')) await refreshPost(id);
+    throw error;
+  }
 }
 
 export async function deletePost(id: string): Promise<void> {

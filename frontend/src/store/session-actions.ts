@@ -4,6 +4,7 @@ import { schoolEndpoints } from '@reencuentro/contracts/school';
 import { callApi } from '@/api/client';
 import { hasErrorCode } from '@/api/request-error';
 
+import { discardUserDrafts } from './drafts';
 import {
   clearSession,
   getSessionToken,
@@ -50,6 +51,8 @@ export async function endRevokedSessions(): Promise<void> {
 export function signOut(): void {
   const { token, revokedTokens } = useTokenStore.getState();
   if (token) useTokenStore.setState({ token: undefined, revokedTokens: [...revokedTokens, token] });
+  const { user } = useSessionStore.getState();
+  if (user) discardUserDrafts(user.id);
   clearSession();
   void endRevokedSessions();
 }

@@ -57,6 +57,7 @@ export function clearSession(): void {
   useSessionStore.setState({ user: null });
   clearCache();
   void Image.clearDiskCache();
+  void getServices().pushService.unregister();
 }
 
 /** A 401 or a suspension signs out; another account status leads to the Pending screen. */

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createApprovedMember } from '@reencuentro/dev/testing/accounts';
-import { createFileForm } from '@reencuentro/dev/testing/media';
+import { createFileForm, downloadMedia } from '@reencuentro/dev/testing/media';
 import { test } from '@reencuentro/dev/testing/vitest';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import Papa from 'papaparse';
@@ -54,7 +54,7 @@ test.runIf(samplesDirectory)(
       expect(body.width / body.height, sample.file).toBeCloseTo(
         sample.display_width / sample.display_height,
       );
-      const contents = Buffer.from(await (await fetch(body.url)).arrayBuffer());
+      const contents = await downloadMedia(body.url);
       if (sample.duration_seconds) {
         await expectCleanVideo(contents, sample);
       } else {

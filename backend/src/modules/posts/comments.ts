@@ -1,4 +1,5 @@
 import type { Page } from '@reencuentro/contracts/common';
+import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 import type { Comment } from '@reencuentro/contracts/posts';
 
 import type { Database } from '#adapters/database/connection';
@@ -7,6 +8,7 @@ import { ApiError, requireFound } from '#http/api-error';
 import { createResource } from '#http/idempotency';
 import { createChronologicalKeyset, mapPage, preparePagedQuery } from '#http/pagination';
 import { addAuthorPhotoUrl, selectMemberSummary } from '#modules/members/summary';
+import { notifyMembers } from '#modules/notifications/delivery';
 import { isContentVisible, type UserIdOperand } from '#visibility/predicates';
 
 import type { PostPlaceholders } from './queries';
@@ -53,11 +55,19 @@ export async function createComment(
   text: string,
 ): Promise<Comment> {
   const commentId = await createResource(context, async (context, id) => {
-    await getPostAuthorId(context, postId);
+    const postAuthorId = await getPostAuthorId(context, postId);
     await context.database
       .insertInto('comments')
       .values({ id, postId, authorId: context.viewer.id, text, createdAt: context.clock.now() })
       .execute();
+    await notifyMembers(context, [postAuthorId], {
+      category: 'wall',
+      title: `${context.viewer.fullName} comentó tu publicación`,
+      body: text,
+      targetRoute: buildPath(linkPaths.post, { id: postId }),
+      targetIds: [postId, id],
+      actorId: context.viewer.id,
+    });
   });
   const row = await selectComments(context.database, context.viewer.id)
     .where('comments.id', '=', commentId)

@@ -112,3 +112,17 @@ test.for([
   expect((await reader.request('GET', `${path}/comments`)).status).toBe(404);
   expect((await reader.request('POST', `${path}/comments`, { text: 'Hola' })).status).toBe(404);
 });
+
+test("GET /posts?gradYear= follows a change of the author's class year", async ({ server }) => {
+  const author = await createApprovedMember(server, { gradYear: 1971 });
+  const post = await author.call('POST', '/posts', { text: 'Hola' });
+  expect(await author.listAll('/posts?gradYear=1971')).toMatchObject([{ id: post.id }]);
+
+  await server.database
+    .updateTable('users')
+    .set({ gradYear: 1972 })
+    .where('id', '=', author.id)
+    .execute();
+  expect(await author.listAll('/posts?gradYear=1971')).toEqual([]);
+  expect(await author.listAll('/posts?gradYear=1972')).toMatchObject([{ id: post.id }]);
+});

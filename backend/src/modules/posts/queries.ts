@@ -1,12 +1,23 @@
-import { type Expression, sql } from 'kysely';
+import type { MediaKind } from '@reencuentro/contracts/media';
+import type { Poll } from '@reencuentro/contracts/polls';
+import type { Mention } from '@reencuentro/contracts/posts';
+import { type Expression, type InferResult, sql } from 'kysely';
 
 import type { Database } from '#adapters/database/connection';
 import { type Placeholders, prepareQuery } from '#adapters/database/prepared';
 import { createChronologicalKeyset, preparePagedQuery } from '#http/pagination';
+import type { MediaRow } from '#modules/media/service';
 import { selectMemberSummary } from '#modules/members/summary';
 import { isContentVisible } from '#visibility/predicates';
 
 export type PostPlaceholders = Placeholders<{ viewerId: string; postId: string }>;
+
+/** The content of `posts.attachments`. */
+export interface Attachments {
+  kind: MediaKind;
+  items: MediaRow[];
+  poster?: MediaRow;
+}
 
 export function selectVisiblePosts(database: Database, viewerId: Expression<string>) {
   return database
@@ -18,23 +29,61 @@ export function selectVisiblePosts(database: Database, viewerId: Expression<stri
 function selectPosts(database: Database, viewerId: Expression<string>) {
   return selectVisiblePosts(database, viewerId).select([
     'posts.id',
-    'posts.authorId',
+    'posts.tournamentId',
     'posts.text',
     'posts.likeCount',
     'posts.commentCount',
+    'posts.pollClosesAt',
     'posts.createdAt',
     selectMemberSummary('author').as('author'),
-    sql<boolean>`exists (select from likes where post_id = posts.id and user_id = ${viewerId})`.as(
-      'liked',
-    ),
+    sql<Attachments | null>`posts.attachments`.as('attachments'),
+    // A scalar subquery: for EXISTS, PostgreSQL may load all of the viewer's likes into a hash.
+    sql<
+      true | null
+    >`(select true from likes where post_id = posts.id and user_id = ${viewerId})`.as('liked'),
+    sql<Mention[] | null>`case when posts.has_mentions then (
+      select json_agg(json_build_object('userId', user_id, 'start', start_offset, 'end', end_offset) order by start_offset)
+      from mentions where post_id = posts.id
+    ) end`.as('mentions'),
+    sql<Pick<
+      Poll,
+      'options' | 'votedOptionId'
+    > | null>`case when posts.poll_closes_at is not null then json_build_object(
+      'options', (
+        select json_agg(json_build_object('id', id, 'label', label, 'voteCount', vote_count) order by position)
+        from poll_options where post_id = posts.id
+      ),
+      'votedOptionId', (select option_id from poll_votes where post_id = posts.id and user_id = ${viewerId})
+    ) end`.as('poll'),
   ]);
 }
 
-export const selectWallPage = preparePagedQuery(
-  createChronologicalKeyset('posts', 'desc'),
-  (database, { viewerId }: Placeholders<{ viewerId: string }>, limitToPage) =>
-    limitToPage(selectPosts(database, viewerId).where('posts.tournamentId', 'is', null)),
-);
+export type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
+
+type FeedPlaceholders = Placeholders<{
+  viewerId: string;
+  tournamentId: string | null;
+  gradYear: number | null;
+}>;
+
+function prepareFeedQuery(hasTournament: boolean, hasGradYear: boolean) {
+  return preparePagedQuery(
+    createChronologicalKeyset('posts', 'desc'),
+    (database, { viewerId, tournamentId, gradYear }: FeedPlaceholders, limitToPage) => {
+      let query = selectPosts(database, viewerId);
+      query = hasTournament
+        ? query.where('posts.tournamentId', '=', tournamentId)
+        : query.where('posts.tournamentId', 'is', null);
+      return limitToPage(hasGradYear ? query.where('posts.authorGradYear', '=', gradYear) : query);
+    },
+  );
+}
+
+/** One statement for each combination of filters, so that each is planned on its own index. */
+export const feedQueries = {
+  wall: { all: prepareFeedQuery(false, false), byClass: prepareFeedQuery(false, true) },
+  tournament: { all: prepareFeedQuery(true, false), byClass: prepareFeedQuery(true, true) },
+};
 
 export const selectPost = prepareQuery((database, { viewerId, postId }: PostPlaceholders) =>
   selectPosts(database, viewerId).where('posts.id', '=', postId),
@@ -42,4 +91,26 @@ export const selectPost = prepareQuery((database, { viewerId, postId }: PostPlac
 
 export const selectPostAuthor = prepareQuery((database, { viewerId, postId }: PostPlaceholders) =>
   selectVisiblePosts(database, viewerId).select('posts.authorId').where('posts.id', '=', postId),
+);
+
+type NewPostPlaceholders = Placeholders<
+  Record<'id' | 'authorId' | 'text' | 'createdAt', string> &
+    Record<'tournamentId' | 'attachments' | 'pollClosesAt', string | null> & {
+      authorGradYear: number | null;
+      hasMentions: boolean;
+    }
+>;
+
+export const insertPost = prepareQuery((database, post: NewPostPlaceholders) =>
+  database.insertInto('posts').values({
+    id: post.id,
+    authorId: post.authorId,
+    authorGradYear: post.authorGradYear,
+    tournamentId: post.tournamentId,
+    text: post.text,
+    attachments: post.attachments,
+    hasMentions: post.hasMentions,
+    pollClosesAt: post.pollClosesAt,
+    createdAt: post.createdAt,
+  }),
 );

@@ -8,6 +8,7 @@ import { albumErrorMessages } from './albums';
 import { opportunityErrorMessages } from './opportunities';
 import { tournamentErrorMessages } from './tournaments';
 import { mediaErrorMessages } from './media';
+import { postErrorMessages } from './posts';
 
 const SUSPENSION_MESSAGE = 'Tu cuenta está suspendida. Te enviamos el motivo por correo.';
 
@@ -33,6 +34,7 @@ const errorMessages: Record<RequestErrorCode, string> = {
   ...opportunityErrorMessages,
   ...tournamentErrorMessages,
   ...mediaErrorMessages,
+  ...postErrorMessages,
 };
 
 /** A newer server may send a code that this build does not know. */

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { metrics } from '@/constants/theme';
@@ -27,6 +28,7 @@ export function TabHeader(props: PropsWithChildren<{ title: string }>) {
     <Column gap={6}>
       <Row justify="space-between" style={styles.wordmarkRow}>
         <Text variant="heading">Reencuentro</Text>
+        <NotificationBell />
       </Row>
       <LargeTitle {...props} />
     </Column>

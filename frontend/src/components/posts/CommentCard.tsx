@@ -1,6 +1,7 @@
 import type { Comment } from '@reencuentro/contracts/posts';
 
 import { Card } from '@/components/ui/Card';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
 import { deleteComment } from '@/store/posts';
 import { useIsCurrentUser } from '@/store/session';
@@ -25,7 +26,9 @@ export function CommentCard({ comment }: { comment: Comment }) {
           },
         ]}
       />
-      <Text>{comment.text}</Text>
+      <Text>
+        <LinkedText text={comment.text} />
+      </Text>
     </Card>
   );
 }

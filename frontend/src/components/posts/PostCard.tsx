@@ -2,15 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@reencuentro/contracts/posts';
 
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { deletePost } from '@/store/posts';
 import { useIsCurrentUser } from '@/store/session';
 import { showToast } from '@/utils/toast';
 
 import { AuthorRow } from './AuthorRow';
+import { PollView } from './PollView';
 import { PostActions } from './PostActions';
+import { PostPhotos } from './PostPhotos';
+import { PostText } from './PostText';
+import { PostVideo } from './PostVideo';
 
-export function PostCard({ post, isDetail }: { post: Post; isDetail?: boolean }) {
+interface PostCardProps {
+  post: Post;
+  isDetail?: boolean;
+  /** Defaults to opening the post. */
+  onCommentPress?: () => void;
+}
+
+export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
   const navigation = useNavigation();
   const isOwnPost = useIsCurrentUser(post.authorId);
 
@@ -39,10 +49,12 @@ export function PostCard({ post, isDetail }: { post: Post; isDetail?: boolean })
           },
         ]}
       />
-      <Text>{post.text}</Text>
+      <PostText post={post} isTruncated={!isDetail} />
+      {post.mediaType === 'video' ? <PostVideo post={post} /> : <PostPhotos post={post} />}
+      {post.poll && <PollView postId={post.id} poll={post.poll} />}
       <PostActions
         post={post}
-        onCommentPress={() => navigation.navigate('Post', { id: post.id })}
+        onCommentPress={onCommentPress ?? (() => navigation.navigate('Post', { id: post.id }))}
       />
     </Card>
   );

@@ -10,6 +10,7 @@ import { albumRoutes } from './albums';
 import { opportunityRoutes } from './opportunities';
 import { tournamentRoutes, cupTab } from './tournaments';
 import { moreRoutes, moreTab } from './more';
+import { notificationRoutes } from './notifications';
 import { postRoutes, wallTab } from './posts';
 
 export const tabs: TabDefinition[] = [wallTab, directoryTab, eventsTab, cupTab, moreTab];
@@ -24,6 +25,7 @@ export const communityRoutes: RouteTable = {
   ...opportunityRoutes,
   ...tournamentRoutes,
   ...moreRoutes,
+  ...notificationRoutes,
   ...accountRoutes,
   ...adminUserRoutes,
 };

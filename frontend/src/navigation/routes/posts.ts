@@ -1,7 +1,7 @@
 import { linkPaths } from '@reencuentro/contracts/links';
 
+import { createLazyScreen } from '@/navigation/lazy-screen';
 import type { RouteTable, TabDefinition } from '@/navigation/types';
-import { ComposeScreen } from '@/screens/posts/ComposeScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { WallScreen } from '@/screens/posts/WallScreen';
 
@@ -9,6 +9,7 @@ declare module '@/navigation/types' {
   interface RouteParams {
     Compose: { tournamentId: string } | undefined;
     Post: { id: string };
+    PostPhotos: { id: string; photoKey: string };
   }
 }
 
@@ -21,6 +22,19 @@ export const wallTab: TabDefinition = {
 };
 
 export const postRoutes: RouteTable = {
-  Compose: { path: '/compose', title: 'Nueva publicación', component: ComposeScreen },
+  Compose: {
+    path: '/compose',
+    title: 'Nueva publicación',
+    component: createLazyScreen(
+      async () => (await import('@/screens/posts/ComposeScreen')).ComposeScreen,
+    ),
+  },
   Post: { path: linkPaths.post, title: 'Publicación', component: PostScreen },
+  PostPhotos: {
+    path: `${linkPaths.post}/photos/:photoKey`,
+    title: 'Fotos',
+    component: createLazyScreen(
+      async () => (await import('@/screens/posts/PostPhotosScreen')).PostPhotosScreen,
+    ),
+  },
 };

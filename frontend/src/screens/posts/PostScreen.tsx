@@ -1,5 +1,6 @@
 import { type Comment, postEndpoints } from '@reencuentro/contracts/posts';
 import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -12,6 +13,11 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useEntityQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { commentEntity, postEntity } from '@/store/posts';
+import { pauseVideo } from '@/store/playback';
+
+function pauseVideoAboveComments({ viewableItems }: { viewableItems: { index: number | null }[] }) {
+  if (viewableItems[0]?.index) pauseVideo();
+}
 
 function renderComment(comment: Comment) {
   return <CommentCard comment={comment} />;
@@ -20,22 +26,38 @@ function renderComment(comment: Comment) {
 export function PostScreen({ route }: ScreenProps<'Post'>) {
   const { id } = route.params;
   const listRef = useRef<PagedListHandle>(null);
+  const inputRef = useRef<TextInput>(null);
   const postQuery = useEntityQuery(postEntity, postEndpoints.getPost, id);
   const comments = usePagedList(commentEntity, postEndpoints.listComments, { params: { id } });
   const post = postQuery.data;
 
+  async function refreshPostAndComments() {
+    await Promise.all([postQuery.refetch(), comments.refetch()]);
+  }
+
   return (
     <Screen
       title="Publicación"
-      footer={post && <CommentComposer postId={id} onSent={() => listRef.current?.scrollToEnd()} />}
+      footer={
+        post && (
+          <CommentComposer
+            postId={id}
+            inputRef={inputRef}
+            onSent={() => listRef.current?.scrollToEnd()}
+          />
+        )
+      }
     >
       {post ? (
         <PagedList
           ref={listRef}
-          list={comments}
+          list={{ ...comments, refetch: refreshPostAndComments }}
           renderItem={renderComment}
           gap={10}
-          header={<PostCard post={post} isDetail />}
+          header={
+            <PostCard post={post} isDetail onCommentPress={() => inputRef.current?.focus()} />
+          }
+          onViewableItemsChanged={pauseVideoAboveComments}
           emptyState={{
             icon: 'comment',
             title: 'Aún no hay comentarios',

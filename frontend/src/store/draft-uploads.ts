@@ -1,0 +1,137 @@
+import {
+  BYTES_PER_MEGABYTE,
+  isVideoTooLong,
+  MAX_VIDEO_MEGABYTES,
+  mediaEndpoints,
+  type MediaKind,
+} from '@reencuentro/contracts/media';
+import { randomUUID } from 'expo-crypto';
+import limitConcurrency from 'p-limit';
+import { create } from 'zustand';
+
+import { resizePhoto, uploadFile, type UploadOptions } from '@/api/files';
+import { RequestError } from '@/api/request-error';
+import { deleteStoredFile, getStoredFileUri, releaseFile, storeFile } from '@/services/local-files';
+import { getServices } from '@/services/registry';
+import type { LocalFile, PickedMedia } from '@/services/types';
+
+import { type DraftAttachment, getDraft, updateDraft } from './drafts';
+
+interface UploadState {
+  fraction?: number;
+  error?: unknown;
+  previewUri?: string;
+}
+
+/** By attachment id. */
+export const useUploadStore = create<Record<string, UploadState | undefined>>(() => ({}));
+
+const runningUploads = new Map<
+  string,
+  { completion: Promise<void>; controller: AbortController }
+>();
+// Leaves connections free for other requests; an upload queued by the system would time out.
+const runWithUploadSlot = limitConcurrency(2);
+
+function updateUploadState(id: string, changes: UploadState): void {
+  useUploadStore.setState((uploads) => ({ [id]: { ...uploads[id], ...changes } }));
+}
+
+async function loadFiles({
+  id,
+  kind,
+  mimeType,
+}: DraftAttachment): Promise<{ file: LocalFile; poster?: LocalFile }> {
+  const uri = await getStoredFileUri(id);
+  if (!uri) throw new RequestError('media_unavailable');
+  const file = { uri, name: id, mimeType };
+  // A device that lacks the video's codec can still upload it, without a poster.
+  const poster =
+    kind === 'video'
+      ? await getServices()
+          .mediaPicker.extractPoster(file)
+          .catch(() => undefined)
+      : undefined;
+  updateUploadState(id, { previewUri: kind === 'photo' ? uri : poster?.uri });
+  return { file, poster };
+}
+
+async function sendAttachment(
+  draftKey: string,
+  attachment: DraftAttachment,
+  signal: AbortSignal,
+): Promise<void> {
+  const { id } = attachment;
+  const sendFile = async (file: LocalFile, options?: UploadOptions) =>
+    (
+      await runWithUploadSlot(() =>
+        uploadFile(mediaEndpoints.uploadMedia, {}, file, { signal, ...options }),
+      )
+    ).key;
+  updateUploadState(id, { fraction: 0, error: undefined });
+  try {
+    const { file, poster } = await loadFiles(attachment);
+    if (attachment.mediaKey) return;
+    const posterKey = poster && (await sendFile(poster));
+    const mediaKey = await sendFile(file, {
+      onProgress: (fraction) => updateUploadState(id, { fraction }),
+    });
+    updateDraft(draftKey, {
+      attachments: getDraft(draftKey).attachments.map((other) =>
+        other.id === id ? { ...other, mediaKey, posterKey } : other,
+      ),
+    });
+  } catch (error) {
+    updateUploadState(id, { error });
+  } finally {
+    runningUploads.delete(id);
+  }
+}
+
+/** Loads the preview and uploads the file unless that is done or under way. A failure is kept in the store. */
+export function prepareAttachment(draftKey: string, attachment: DraftAttachment): Promise<void> {
+  let upload = runningUploads.get(attachment.id);
+  if (!upload) {
+    const controller = new AbortController();
+    upload = { controller, completion: sendAttachment(draftKey, attachment, controller.signal) };
+    runningUploads.set(attachment.id, upload);
+  }
+  return upload.completion;
+}
+
+export async function prepareAttachments(draftKey: string): Promise<void> {
+  const unpreparedAttachments = getDraft(draftKey).attachments.filter(
+    ({ id, mediaKey }) => !mediaKey || !useUploadStore.getState()[id],
+  );
+  await Promise.all(
+    unpreparedAttachments.map((attachment) => prepareAttachment(draftKey, attachment)),
+  );
+}
+
+export async function addAttachment(
+  draftKey: string,
+  kind: MediaKind,
+  pickedFile: PickedMedia,
+): Promise<void> {
+  if (kind === 'video' && isVideoTooLong(pickedFile.durationSeconds ?? 0))
+    throw new RequestError('video_too_long');
+  if (kind === 'video' && (pickedFile.byteCount ?? 0) > MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE)
+    throw new RequestError('video_too_large');
+  const file = kind === 'photo' ? await resizePhoto(pickedFile) : pickedFile;
+  // iOS opens a video only if its file name has a video extension.
+  const id = `${randomUUID()}.${kind === 'video' ? 'mp4' : 'jpg'}`;
+  const attachment = { id, kind, mimeType: file.mimeType };
+  await storeFile(attachment.id, file);
+  [pickedFile, file].forEach(releaseFile);
+  updateDraft(draftKey, { attachments: [...getDraft(draftKey).attachments, attachment] });
+  void prepareAttachment(draftKey, attachment);
+}
+
+/** Also cancels its upload. */
+export function removeAttachment(draftKey: string, id: string): void {
+  runningUploads.get(id)?.controller.abort();
+  updateDraft(draftKey, {
+    attachments: getDraft(draftKey).attachments.filter((attachment) => attachment.id !== id),
+  });
+  void deleteStoredFile(id);
+}
