@@ -105,6 +105,7 @@ test('a notification whose post was deleted says so and leaves no stale entry', 
     createApprovedMember(server),
   ]);
   const post = await author.call('POST', '/posts', { text: 'Hola' });
+  await author.call('POST', '/notifications/read-all');
   await commenter.call('POST', `/posts/${post.id}/comments`, { text: 'Saludos' });
   const page = await openApp(author);
   await getButton(page, 'Notificaciones, 1 sin leer').click();
@@ -114,7 +115,8 @@ test('a notification whose post was deleted says so and leaves no stale entry', 
   await getButton(page, /comentó tu publicación/).click();
   await expect(getText(page, 'Esta publicación ya no está disponible')).toBeVisible();
   await page.goBack();
-  await expect(getText(page, 'No tienes notificaciones')).toBeVisible();
+  await expect(getButton(page, /Tu solicitud fue aprobada/)).toBeVisible();
+  await expect(getButton(page, /comentó tu publicación/)).toBeHidden();
   await page.goBack();
   await expect(getButton(page, 'Ver notificaciones')).toBeVisible();
   await expect(getText(page, 'Sé la primera persona en publicar')).toBeVisible();

@@ -50,15 +50,12 @@ export async function processPhoto({
   }
 
   const source = format === 'heif' ? await convertHeicToJpeg(filePath, icc) : filePath;
-  const { data, info } = await limitEdge(
-    sharp(source, { autoOrient: true, failOn: 'truncated' }),
-    MAX_PHOTO_EDGE,
-  )
+  const image = limitEdge(sharp(source, { autoOrient: true, failOn: 'truncated' }), MAX_PHOTO_EDGE)
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .withIccProfile('srgb', { attach: false })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+    .toColourspace('srgb');
+  // sharp processes a 16-bit image that has a profile in Display P3, and must be told to convert back.
+  if (icc) image.withIccProfile('srgb', { attach: false });
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
 
   const files = await Promise.all(

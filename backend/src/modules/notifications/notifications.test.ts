@@ -24,10 +24,15 @@ async function createCommentablePost(server) {
     createApprovedMember(server),
     createApprovedMember(server, { fullName: 'Iñaki Muñoz' }),
   ]);
+  await author.call('POST', '/notifications/read-all');
   const post = await author.call('POST', '/posts', { text: 'Hola' });
   const addComment = (member = commenter) =>
     member.call('POST', `/posts/${post.id}/comments`, { text: 'Saludos' });
   return { author, commenter, post, addComment, token: await registerDevice(author) };
+}
+
+async function listWallNotifications(member) {
+  return (await member.listAll('/notifications')).filter(({ category }) => category === 'wall');
 }
 
 async function countUnread(member) {
@@ -52,7 +57,7 @@ test('a notification is always stored, and pushed only with its switch on', asyn
   );
   await addComment();
   expect(await listPushes(server, token)).toHaveLength(1);
-  expect(await author.listAll('/notifications')).toMatchObject([content, content]);
+  expect(await listWallNotifications(author)).toMatchObject([content, content]);
 });
 
 test('a push survives an outage of the gateway', async ({ server }) => {
@@ -112,7 +117,7 @@ test("an approval is pushed to the applicant's phone on the account channel", as
 test('only the recipient marks notifications as read, one or all', async ({ server }) => {
   const { author, commenter, addComment } = await createCommentablePost(server);
   await Promise.all([addComment(), addComment(), addComment()]);
-  const [first, second] = await author.listAll('/notifications');
+  const [first, second] = await listWallNotifications(author);
 
   await commenter.call('POST', `/notifications/${first.id}/read`);
   await author.call('POST', `/notifications/${second.id}/read`);
@@ -137,5 +142,5 @@ test('a notification is hidden while any of its targets is, and deleted with the
     expect(await countUnread(author)).toBe(expectedCount);
   }
   await author.call('DELETE', `/posts/${post.id}`);
-  expect(await author.listAll('/notifications')).toEqual([]);
+  expect(await listWallNotifications(author)).toEqual([]);
 });
