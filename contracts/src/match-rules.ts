@@ -5,7 +5,7 @@ const SCORE_FIELDS = ['homeScore', 'awayScore'] as const;
 const PENALTY_FIELDS = ['homePenalties', 'awayPenalties'] as const;
 export const resultFields = [...SCORE_FIELDS, ...PENALTY_FIELDS];
 
-export type ResultField = (typeof resultFields)[number];
+type ResultField = (typeof resultFields)[number];
 
 interface MatchState extends Partial<Record<ResultField, number | null>> {
   homeTeamId?: string;

@@ -57,14 +57,20 @@ export const matchFormSchema = matchFieldsSchema
     context.addIssue({ code: 'custom', ...describeRule(code, problem, [fieldName]) });
   });
 
+export const scheduleDefaults = {
+  daysBetweenRounds: 7,
+  minutesBetweenMatches: 90,
+  isDouble: false,
+};
+
 export const scheduleOptionsSchema = z
   .object({
     /** The first match of the first round. */
     startsAt: instantSchema,
-    daysBetweenRounds: z.int().min(0).max(60).default(7),
-    minutesBetweenMatches: z.int().min(0).max(360).default(90),
+    daysBetweenRounds: z.int().min(0).max(60).default(scheduleDefaults.daysBetweenRounds),
+    minutesBetweenMatches: z.int().min(0).max(360).default(scheduleDefaults.minutesBetweenMatches),
     /** Each pair meets twice, once at each team's home. */
-    isDouble: z.boolean().default(false),
+    isDouble: z.boolean().default(scheduleDefaults.isDouble),
     venue: venueSchema,
     /** Deletes the existing league matches first, provided that none has been played. */
     replacesExisting: z.boolean().default(false),

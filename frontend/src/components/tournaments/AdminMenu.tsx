@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { OverflowMenu } from '@/components/ui/OverflowMenu';
+import { useIsAdmin } from '@/store/session';
+import { showToast } from '@/utils/toast';
+
+interface AdminMenuProps {
+  noun: 'torneo' | 'equipo' | 'partido';
+  /** What a deletion takes with it. */
+  deletionWarning: string;
+  onEdit: () => void;
+  onDelete: () => Promise<void>;
+}
+
+const styles = StyleSheet.create({ inCard: { marginVertical: -12, marginRight: -10 } });
+
+/** Edits or deletes a tournament, a team or a match; members see nothing. */
+export function AdminMenu({ noun, deletionWarning, onEdit, onDelete }: AdminMenuProps) {
+  if (!useIsAdmin()) return null;
+
+  async function deleteItem() {
+    await onDelete();
+    showToast(`Se eliminó el ${noun}`);
+  }
+
+  return (
+    <OverflowMenu
+      label={`Opciones del ${noun}`}
+      style={noun !== 'torneo' && styles.inCard}
+      items={[
+        { icon: 'pencil', label: `Editar ${noun}`, onPress: onEdit },
+        {
+          icon: 'trash',
+          label: `Eliminar ${noun}`,
+          isDestructive: true,
+          confirmation: {
+            title: `¿Eliminar este ${noun}?`,
+            message: deletionWarning,
+            confirmLabel: 'Eliminar',
+          },
+          onPress: deleteItem,
+        },
+      ]}
+    />
+  );
+}
