@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idParamsSchema, idSchema, timestampSchema } from './common';
+import { idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import type { Endpoints } from './endpoint';
+import { memberPageSchema, searchQuerySchema } from './members';
 
 export const CONNECTION_RETRY_DAYS = 30;
 
@@ -17,7 +18,30 @@ const connectionSchema = z.object({
 });
 export type Connection = z.infer<typeof connectionSchema>;
 
+const requestDirectionSchema = z.enum(['received', 'sent']);
+export type RequestDirection = z.infer<typeof requestDirectionSchema>;
+
 export const connectionEndpoints = {
+  listConnections: {
+    method: 'GET',
+    path: '/connections',
+    summary: 'List the members connected to the caller, by name',
+    query: searchQuerySchema,
+    response: memberPageSchema,
+  },
+  listConnectionRequests: {
+    method: 'GET',
+    path: '/connections/requests',
+    summary: 'List the members with an unanswered request to or from the caller, newest first',
+    query: pageQuerySchema.extend({ direction: requestDirectionSchema.default('received') }),
+    response: memberPageSchema,
+  },
+  countConnectionRequests: {
+    method: 'GET',
+    path: '/connections/request-count',
+    summary: "Count the requests that wait for the caller's answer",
+    response: z.object({ requestCount: z.number() }),
+  },
   requestConnection: {
     method: 'POST',
     path: '/connections',
@@ -39,5 +63,11 @@ export const connectionEndpoints = {
     summary: 'Decline an incoming request',
     params: idParamsSchema,
     response: connectionSchema,
+  },
+  deleteConnection: {
+    method: 'DELETE',
+    path: '/connections/:id',
+    summary: 'Cancel a sent request, or remove a connection',
+    params: idParamsSchema,
   },
 } satisfies Endpoints;

@@ -2,7 +2,7 @@ import { fakerES as faker } from '@faker-js/faker';
 import type { AppContext } from '@reencuentro/backend/context';
 import { hashPassword } from '@reencuentro/backend/modules/accounts/passwords';
 import { insertUser, type UserRow } from '@reencuentro/backend/modules/accounts/queries';
-import { createAdmin } from '@reencuentro/backend/modules/accounts/service';
+import { createAdmin, updateOwnAccount } from '@reencuentro/backend/modules/accounts/service';
 import {
   approveApplicant,
   rejectApplicant,
@@ -13,11 +13,13 @@ import { subHours } from 'date-fns/subHours';
 
 import { impersonateUser, type SeedContext } from './context';
 import { TEST_PASSWORD, testLogins } from './logins';
-import { generatePerson } from './people';
+import { seedUpload } from './media';
+import { generatePerson, renderPortrait } from './people';
 
 const MEMBER_COUNT = 320;
 const CLASSMATE_COUNT = 24;
 const APPLICANT_COUNT = 11;
+const PORTRAIT_COUNT = 28;
 
 export async function seedAccounts(context: AppContext): Promise<SeedContext> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
@@ -55,6 +57,7 @@ export async function seedAccounts(context: AppContext): Promise<SeedContext> {
     gradYear: 2005,
     country: 'CL',
     city: 'Santiago',
+    nickname: 'Anita',
     career: 'Arquitectura',
     jobTitle: 'Arquitecta',
     company: 'Estudio Norte',
@@ -65,6 +68,12 @@ export async function seedAccounts(context: AppContext): Promise<SeedContext> {
   for (let index = 0; index < MEMBER_COUNT; index += 1) {
     const isClassmate = index < CLASSMATE_COUNT * 2 && index % 2 === 0;
     members.push(await insertMember(isClassmate ? { gradYear: testMember.gradYear } : {}));
+  }
+
+  for (const member of [testMember, ...members.slice(0, PORTRAIT_COUNT)]) {
+    const memberContext = impersonateUser(context, member);
+    member.photoKey = await seedUpload(memberContext, await renderPortrait());
+    await updateOwnAccount(memberContext, { photoKey: member.photoKey });
   }
 
   await insertApplicant(3, {
@@ -98,6 +107,9 @@ export async function seedAccounts(context: AppContext): Promise<SeedContext> {
   }
   for (const member of members.slice(12, 14)) {
     await requestConnection(impersonateUser(context, member, 20), testMember.id);
+  }
+  for (const member of members.slice(14, 15)) {
+    await requestConnection(impersonateUser(context, testMember, 48), member.id);
   }
   return { context, admin, testMember, members, connections };
 }

@@ -49,3 +49,78 @@ test('POST /connections refuses the caller and an applicant as recipient', async
   expect((await member.request('POST', '/connections', { toId: member.id })).status).toBe(400);
   expect((await member.request('POST', '/connections', { toId: applicant.id })).status).toBe(404);
 });
+
+async function getState(viewer, member) {
+  return (await viewer.call('GET', `/members/${member.id}`)).connectionState;
+}
+
+async function listIds(viewer, path) {
+  return (await viewer.listAll(path)).map(({ id }) => id);
+}
+
+async function listNotifiedRoutes(member) {
+  const notifications = await member.listAll('/notifications');
+  return notifications
+    .filter(({ category }) => category === 'connections')
+    .map(({ targetRoute }) => targetRoute);
+}
+
+test('a request, its acceptance and its removal show on both sides and notify once', async ({
+  server,
+}) => {
+  const [sender, recipient] = await createPair(server);
+  await sender.call('POST', '/connections', { toId: recipient.id });
+  const { id } = await sender.call('POST', '/connections', { toId: recipient.id });
+  expect([await getState(sender, recipient), await getState(recipient, sender)]).toEqual([
+    'sent',
+    'received',
+  ]);
+  expect(await listIds(recipient, '/connections/requests')).toEqual([sender.id]);
+  expect(await listIds(sender, '/connections/requests')).toEqual([]);
+  expect(await listIds(sender, '/connections')).toEqual([]);
+  expect(await recipient.call('GET', '/connections/request-count')).toEqual({ requestCount: 1 });
+
+  await recipient.call('POST', `/connections/${id}/accept`);
+  await recipient.call('POST', `/connections/${id}/accept`);
+  expect(await getState(sender, recipient)).toBe('connected');
+  expect(await listIds(recipient, '/connections?q=PER')).toEqual([sender.id]);
+  expect(await listIds(recipient, '/connections?q=soto')).toEqual([]);
+  expect(await listNotifiedRoutes(recipient)).toEqual(['/connections/requests']);
+  expect(await listNotifiedRoutes(sender)).toEqual([`/members/${recipient.id}`]);
+
+  const outsider = await createApprovedMember(server);
+  expect((await outsider.request('DELETE', `/connections/${id}`)).status).toBe(404);
+  await recipient.call('DELETE', `/connections/${id}`);
+  expect(await getState(sender, recipient)).toBe('none');
+});
+
+test('only its sender cancels a request, which removes its notification', async ({ server }) => {
+  const [sender, recipient] = await createPair(server);
+  const { id } = await sender.call('POST', '/connections', { toId: recipient.id });
+  expect((await recipient.request('DELETE', `/connections/${id}`)).status).toBe(404);
+  await sender.call('DELETE', `/connections/${id}`);
+  expect(await listIds(recipient, '/connections/requests')).toEqual([]);
+  expect(await listNotifiedRoutes(recipient)).toEqual([]);
+});
+
+test('cancelling a declined request neither reveals the decline nor skips the waiting period', async ({
+  server,
+}) => {
+  const [sender, recipient] = await createPair(server);
+  const { id } = await sender.call('POST', '/connections', { toId: recipient.id });
+  await recipient.call('POST', `/connections/${id}/decline`);
+  expect(await listIds(sender, '/connections/requests?direction=sent')).toEqual([recipient.id]);
+  expect(await listNotifiedRoutes(sender)).toEqual([]);
+
+  await sender.call('DELETE', `/connections/${id}`);
+  expect(await getState(sender, recipient)).toBe('none');
+  await sender.call('POST', '/connections', { toId: recipient.id });
+  expect([await getState(sender, recipient), await getState(recipient, sender)]).toEqual([
+    'sent',
+    'none',
+  ]);
+  expect(await recipient.call('GET', '/connections/request-count')).toEqual({ requestCount: 0 });
+
+  server.clock.advanceTime(30 * 24 * 60 * 60 * 1000);
+  expect(await getState(sender, recipient)).toBe('none');
+});

@@ -1,34 +1,64 @@
-import { type Connection, CONNECTION_RETRY_DAYS } from '@reencuentro/contracts/connections';
-import { addDays } from 'date-fns/addDays';
+import type { Connection } from '@reencuentro/contracts/connections';
+import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 
 import { acquireTransactionLock } from '#adapters/database/locks';
 import { runInTransaction, type ViewerContext } from '#context';
 import { createFieldError, requireFound } from '#http/api-error';
-import { isMemberVisible } from '#visibility/predicates';
+import { assertMemberVisible } from '#modules/members/profiles';
+import { notifyMembers } from '#modules/notifications/delivery';
 
-const connectionColumns = ['id', 'fromId', 'toId', 'status', 'createdAt', 'respondedAt'] as const;
+import { isInWaitingPeriod } from './state';
 
-async function assertMemberVisible({ database, viewer }: ViewerContext, id: string): Promise<void> {
-  const member = await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .where(isMemberVisible(viewer.id, 'users'))
-    .executeTakeFirst();
-  requireFound(member, 'member', id);
+const connectionColumns = ['id', 'fromId', 'toId', 'status', 'createdAt'] as const;
+
+function selectLockedConnections({ database }: ViewerContext) {
+  return database.selectFrom('connections').select(connectionColumns).forUpdate();
 }
 
-function saveResponse(
-  { database, clock }: ViewerContext,
-  id: string,
-  status: 'accepted' | 'declined',
-) {
-  return database
-    .updateTable('connections')
-    .set({ status, respondedAt: clock.now() })
-    .where('id', '=', id)
+async function createRequest(context: ViewerContext, toId: string): Promise<Connection> {
+  const { database, viewer, clock } = context;
+  const connection = await database
+    .insertInto('connections')
+    .values({ fromId: viewer.id, toId, status: 'requested', createdAt: clock.now() })
     .returning(connectionColumns)
     .executeTakeFirstOrThrow();
+  await notifyMembers(context, [toId], {
+    category: 'connections',
+    title: `${viewer.fullName} quiere conectar contigo`,
+    body: 'Mira su perfil y responde a la solicitud.',
+    targetRoute: linkPaths.connectionRequests,
+    targetIds: [connection.id],
+    actorId: viewer.id,
+  });
+  return connection;
+}
+
+async function saveResponse(
+  context: ViewerContext,
+  request: Connection,
+  status: 'accepted' | 'declined',
+): Promise<Connection> {
+  const { database, viewer, clock } = context;
+  await database
+    .updateTable('connections')
+    .set({ status, respondedAt: clock.now() })
+    .where('id', '=', request.id)
+    .execute();
+  if (status === 'accepted') {
+    await notifyMembers(context, [request.fromId], {
+      category: 'connections',
+      title: `${viewer.fullName} aceptó tu solicitud`,
+      body: 'Ya está entre tus conexiones.',
+      targetRoute: buildPath(linkPaths.member, { id: viewer.id }),
+      targetIds: [request.id],
+      actorId: viewer.id,
+    });
+  }
+  return { ...request, status };
+}
+
+async function setIsWithdrawn({ database }: ViewerContext, id: string, isWithdrawn: boolean) {
+  await database.updateTable('connections').set({ isWithdrawn }).where('id', '=', id).execute();
 }
 
 /** Idempotent: a pair has one connection, and asking again returns it. */
@@ -42,28 +72,24 @@ export function requestConnection(context: ViewerContext, toId: string): Promise
     const { database, clock } = context;
     await acquireTransactionLock(database, `connection:${pair.join(':')}`);
     await assertMemberVisible(context, toId);
-    const existing = await database
-      .selectFrom('connections')
-      .select(connectionColumns)
+    const existing = await selectLockedConnections(context)
+      .select(isInWaitingPeriod(clock.now()).as('isInWaitingPeriod'))
       .where('fromId', 'in', pair)
       .where('toId', 'in', pair)
       .executeTakeFirst();
+    if (!existing) return createRequest(context, toId);
 
-    if (existing?.status === 'accepted') return existing;
-    if (existing?.status === 'requested') {
-      return existing.fromId === fromId ? existing : saveResponse(context, existing.id, 'accepted');
+    const isOwnRequest = existing.fromId === fromId;
+    if (existing.status === 'accepted') return existing;
+    if (existing.status === 'requested') {
+      return isOwnRequest ? existing : saveResponse(context, existing, 'accepted');
     }
-    if (existing) {
-      const retryAt = addDays(existing.respondedAt ?? existing.createdAt, CONNECTION_RETRY_DAYS);
-      if (existing.fromId === fromId && clock.now() < retryAt)
-        return { ...existing, status: 'requested' };
-      await database.deleteFrom('connections').where('id', '=', existing.id).execute();
+    if (isOwnRequest && existing.isInWaitingPeriod) {
+      await setIsWithdrawn(context, existing.id, false);
+      return { ...existing, status: 'requested' };
     }
-    return database
-      .insertInto('connections')
-      .values({ fromId, toId, status: 'requested', createdAt: clock.now() })
-      .returning(connectionColumns)
-      .executeTakeFirstOrThrow();
+    await database.deleteFrom('connections').where('id', '=', existing.id).execute();
+    return createRequest(context, toId);
   });
 }
 
@@ -73,16 +99,32 @@ export function respondToConnection(
   status: 'accepted' | 'declined',
 ): Promise<Connection> {
   return runInTransaction(context, async (context) => {
-    const row = await context.database
-      .selectFrom('connections')
-      .select(connectionColumns)
+    const row = await selectLockedConnections(context)
       .where('id', '=', id)
       .where('toId', '=', context.viewer.id)
       .where('status', 'in', ['requested', status])
-      .forUpdate()
       .executeTakeFirst();
     const connection = requireFound(row, 'connection request', id);
     await assertMemberVisible(context, connection.fromId);
-    return connection.status === status ? connection : saveResponse(context, id, status);
+    return connection.status === status ? connection : saveResponse(context, connection, status);
+  });
+}
+
+/** Cancels the viewer's own request, or removes an accepted connection from either side. */
+export function deleteConnection(context: ViewerContext, id: string): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const { database, viewer } = context;
+    const row = await selectLockedConnections(context)
+      .where('id', '=', id)
+      .where((eb) =>
+        eb.or([eb('fromId', '=', viewer.id), eb.and({ toId: viewer.id, status: 'accepted' })]),
+      )
+      .executeTakeFirst();
+    // Deleting a declined request would let its sender skip the waiting period.
+    if (requireFound(row, 'connection', id).status === 'declined') {
+      await setIsWithdrawn(context, id, true);
+    } else {
+      await database.deleteFrom('connections').where('id', '=', id).execute();
+    }
   });
 }

@@ -2,6 +2,7 @@ import { credentialEndpoints } from '@reencuentro/contracts/credentials';
 
 import { implementEndpoints, type ServerModule } from '#http/routes';
 
+import { registerVerificationPages } from './pages';
 import { deleteExpiredCodesJob, getCredential, getLiveCode } from './service';
 import { sendHolderPhoto, verifyCode } from './verification';
 
@@ -17,4 +18,5 @@ export const credentialsModule: ServerModule = {
       sendHolderPhoto(context, reply, params.code),
   }),
   jobs: [deleteExpiredCodesJob],
+  registerPages: registerVerificationPages,
 };
