@@ -1,5 +1,15 @@
+import { linkPaths } from '@reencuentro/contracts/links';
+
 import { createLazyScreen } from '@/navigation/lazy-screen';
 import type { RouteTable, TabDefinition } from '@/navigation/types';
+
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Member: { id: string };
+    MutualConnections: { id: string };
+    EditProfile: undefined;
+  }
+}
 
 export const directoryTab: TabDefinition = {
   name: 'Directory',
@@ -11,4 +21,29 @@ export const directoryTab: TabDefinition = {
   ),
 };
 
-export const memberRoutes: RouteTable = {};
+export const memberRoutes: RouteTable = {
+  Member: {
+    path: linkPaths.member,
+    title: 'Perfil',
+    tab: 'Directory',
+    component: createLazyScreen(
+      async () => (await import('@/screens/members/MemberScreen')).MemberScreen,
+    ),
+  },
+  MutualConnections: {
+    path: `${linkPaths.member}/mutual-connections`,
+    title: 'Conexiones en común',
+    tab: 'Directory',
+    component: createLazyScreen(
+      async () =>
+        (await import('@/screens/members/MutualConnectionsScreen')).MutualConnectionsScreen,
+    ),
+  },
+  EditProfile: {
+    path: '/profile/edit',
+    title: 'Editar perfil',
+    component: createLazyScreen(
+      async () => (await import('@/screens/members/EditProfileScreen')).EditProfileScreen,
+    ),
+  },
+};
