@@ -14,10 +14,10 @@ const ROWS_PER_CHUNK = 500;
 
 // A spreadsheet that is set to another separator ignores the quotes and starts a cell after each
 // comma, tab or line break, so a formula character is escaped there too.
-const FORMULA_START_PATTERN = /(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
+const FORMULA_START_PATTERN = /(?<=^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
 
 function escapeFormulas(cell: CsvCell): CsvCell {
-  return typeof cell === 'string' ? cell.replace(FORMULA_START_PATTERN, "$1'") : cell;
+  return typeof cell === 'string' ? cell.replace(FORMULA_START_PATTERN, "'") : cell;
 }
 
 function formatRecords(records: CsvCell[][]): string {
