@@ -15,5 +15,16 @@ jest.mock(
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+// expo-notifications publishes no mock: this is a phone on which permission was never requested.
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  addNotificationReceivedListener: () => ({ remove() {} }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  async dismissAllNotificationsAsync() {},
+  async unregisterForNotificationsAsync() {},
+}));
+
 // Makes React Native's animations finish at once.
 require('react-native').Platform.constants.isDisableAnimations = true;

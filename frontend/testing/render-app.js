@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { InMemoryAccountApi } from '@reencuentro/dev/app/in-memory-account-api';
 import { InMemoryTokenStorage } from '@reencuentro/dev/app/in-memory-token-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { deviceServices } from '@/services/device-services';
@@ -32,7 +32,8 @@ export async function renderApp(serviceOverrides = {}) {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function fillField(label, text) {

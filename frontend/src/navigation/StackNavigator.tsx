@@ -63,13 +63,11 @@ export function StackNavigator({ routeEntries, opensRequestedPaths }: StackNavig
             name={name}
             component={component}
             options={{ title }}
-            layout={({ route, children }) => (
+            // Opening the current screen on another item pushes it instead of replacing its params.
+            getId={({ params }) => (params as { id?: string } | undefined)?.id}
+            layout={({ children }) => (
               <HasTabBarContext value={tab !== undefined}>
-                {/* The key resets a screen's state when a link opens it on another item. */}
-                <Suspense
-                  key={(route.params as { id?: string } | undefined)?.id}
-                  fallback={<Screen title={title} isWide={isAdminOnly} />}
-                >
+                <Suspense fallback={<Screen title={title} isWide={isAdminOnly} />}>
                   {children}
                 </Suspense>
                 {tab && (

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
@@ -24,13 +23,15 @@ import { useIsOffline } from '@/store/connectivity';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps, ErrorState } from './EmptyState';
 import { SkeletonCards } from './Skeleton';
+import type { VirtualListHandle, VirtualListProps } from './virtual-list-props';
+import { VirtualList } from './VirtualList';
 
 export interface PagedListHandle {
   scrollToEnd: () => void;
 }
 
 interface PagedListProps<Item extends Entity> extends Pick<
-  FlashListProps<string>,
+  VirtualListProps,
   'onViewableItemsChanged'
 > {
   list: PagedListState<Item>;
@@ -89,7 +90,7 @@ export function PagedList<Item extends Entity>({
   const { colors } = useTheme();
   const { scrollProps } = useScreenLayout();
   const isOffline = useIsOffline();
-  const listRef = useRef<FlashListRef<string>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
   const [refreshList, isRefreshing] = useAction(list.refetch);
 
   const [previousIds, setPreviousIds] = useState(list.ids);
@@ -122,7 +123,7 @@ export function PagedList<Item extends Entity>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...scrollProps}
       ref={listRef}
       data={ids ?? []}
@@ -159,8 +160,6 @@ export function PagedList<Item extends Entity>({
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.text} />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={600}
     />
   );
 }
