@@ -22,6 +22,8 @@ function isTimeZone(timeZone: string): boolean {
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
 
+const listSchema = z.string().transform((list) => list.split(/\s*,\s*/));
+
 const proxyAddressSchema = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -33,10 +35,7 @@ const proxyAddressSchema = z.union([
 const trustProxySchema = z.union(
   [
     z.stringbool().transform((isEnabled) => isEnabled && ['loopback', 'uniquelocal']),
-    z
-      .string()
-      .transform((list) => list.split(/\s*,\s*/))
-      .pipe(z.array(proxyAddressSchema)),
+    listSchema.pipe(z.array(proxyAddressSchema)),
   ],
   'must be true, false or a comma-separated list of addresses and CIDR ranges',
 );
@@ -52,17 +51,45 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   SCHOOL_NAME: z.string().trim().min(1),
   SCHOOL_TIME_ZONE: z.string().refine(isTimeZone, 'must be an IANA time zone such as America/Lima'),
-  MEDIA_DIRECTORY: z.string(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUST_PROXY: trustProxySchema.default(false),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
   APP_IDENTIFIER: z.string().default('app.reencuentro'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERTIFICATE_SHA256: listSchema
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/),
+      ),
+    )
+    .optional(),
   WRITES_PER_MINUTE: z.coerce.number().int().positive().default(600),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
-export type Config = z.output<typeof settingsSchema>;
+const directorySettingsSchema = z.object({
+  MEDIA_DIRECTORY: z.string('is required unless the S3_* settings are given'),
+});
+
+const s3SettingsSchema = z.object({
+  S3_ENDPOINT: httpUrlSchema,
+  S3_BUCKET: z.string(),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+});
+
+export type S3Settings = z.output<typeof s3SettingsSchema>;
+export type Config = z.output<typeof settingsSchema> & {
+  storage: S3Settings | z.output<typeof directorySettingsSchema>;
+};
 export type Environment = Record<string, string | undefined>;
 
 /** The process environment, completed from `.env` in the working directory. */
@@ -82,7 +109,14 @@ function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Envir
 }
 
 export function loadConfig(environment: Environment): Config {
-  return parseSettings(settingsSchema, environment);
+  const usesS3 = Object.keys(s3SettingsSchema.shape).some((name) => environment[name]);
+  return {
+    ...parseSettings(settingsSchema, environment),
+    storage: parseSettings<Config['storage']>(
+      usesS3 ? s3SettingsSchema : directorySettingsSchema,
+      environment,
+    ),
+  };
 }
 
 export function loadDatabaseUrl(environment: Environment): string {

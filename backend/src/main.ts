@@ -1,12 +1,8 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { systemClock } from '#adapters/clock';
-import { createLogger } from '#adapters/logger';
-import { createSmtpMailer } from '#adapters/mailer';
-import { createDirectoryStorage } from '#adapters/media-storage';
-import { createGorushSender } from '#adapters/push-sender';
 import { loadConfig, readEnvironment } from '#config';
+import { createDependencies } from '#dependencies';
 import { createServer } from '#server';
 import { handleShutdownSignals, runCommand, StartupError } from '#startup';
 
@@ -16,17 +12,7 @@ await runCommand(async () => {
   if (!existsSync(webDirectory)) {
     throw new StartupError(`${webDirectory} does not exist. Run "npm run build" first.`);
   }
-  const server = await createServer(
-    {
-      config,
-      clock: systemClock,
-      logger: createLogger(config.LOG_LEVEL),
-      mailer: createSmtpMailer(config),
-      mediaStorage: await createDirectoryStorage(config.MEDIA_DIRECTORY),
-      pushSender: createGorushSender(config),
-    },
-    { webDirectory },
-  );
+  const server = await createServer(await createDependencies(config), { webDirectory });
   await server.start();
   handleShutdownSignals(() => server.stop());
 });

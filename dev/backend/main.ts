@@ -5,11 +5,8 @@ import { createRequire } from 'node:module';
 import { createServer as createTcpServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
-import { systemClock } from '@reencuentro/backend/adapters/clock';
-import { createLogger } from '@reencuentro/backend/adapters/logger';
-import { createDirectoryStorage } from '@reencuentro/backend/adapters/media-storage';
-import { createGorushSender } from '@reencuentro/backend/adapters/push-sender';
 import { loadConfig } from '@reencuentro/backend/config';
+import { createDependencies } from '@reencuentro/backend/dependencies';
 import { createServer } from '@reencuentro/backend/server';
 import { handleShutdownSignals, runCommand, StartupError } from '@reencuentro/backend/startup';
 
@@ -68,12 +65,8 @@ await runCommand(async () => {
   await createDatabaseIfAbsent(config.DATABASE_URL);
   const server = await createServer(
     {
-      // Set after validation, which allows plain HTTP on loopback only.
-      config: { ...config, PUBLIC_URL: serverUrl },
-      clock: systemClock,
-      logger: createLogger(config.LOG_LEVEL),
-      mediaStorage: await createDirectoryStorage(config.MEDIA_DIRECTORY),
-      pushSender: createGorushSender(config),
+      // PUBLIC_URL is set after validation, which allows plain HTTP on loopback only.
+      ...(await createDependencies({ ...config, PUBLIC_URL: serverUrl })),
       mailer: new InMemoryMailer(({ to, subject, text }) =>
         console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
       ),

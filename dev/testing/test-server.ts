@@ -1,61 +1,38 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import type { Database } from '@reencuentro/backend/adapters/database/connection';
 import { createLogger } from '@reencuentro/backend/adapters/logger';
-import { createSmtpMailer, type MailMessage } from '@reencuentro/backend/adapters/mailer';
-import { createDirectoryStorage } from '@reencuentro/backend/adapters/media-storage';
-import { createGorushSender } from '@reencuentro/backend/adapters/push-sender';
+import type { MailMessage } from '@reencuentro/backend/adapters/mailer';
 import { type Environment, loadConfig } from '@reencuentro/backend/config';
 import type { AppContext } from '@reencuentro/backend/context';
+import { createDependencies } from '@reencuentro/backend/dependencies';
 import { createServer, type ServerOptions } from '@reencuentro/backend/server';
 import { sql } from 'kysely';
 
-import { createTemporaryDatabase, dropDatabase } from '../backend/databases';
-import { schoolSettings } from '../backend/settings';
 import { FakeClock } from '../fakes/fake-clock';
 import { ApiClient } from './api-client';
-import { startPushGateway, type TestPushGateway } from './push-gateway';
-import { startSmtpServer, type TestSmtpServer } from './smtp-server';
+import { createInfrastructure, type Infrastructure } from './infrastructure';
 import { waitUntil } from './wait-until';
 
-export interface TestServer {
+export interface TestServer extends Infrastructure {
   url: string;
   context: AppContext;
   database: Database;
   clock: FakeClock;
-  smtp: TestSmtpServer;
-  pushGateway: TestPushGateway;
-  mediaDirectory: string;
   logLines: string[];
   anonymous: ApiClient;
-  stop(): Promise<void>;
 }
 
 export interface TestServerOptions extends ServerOptions {
   settings?: Environment;
 }
 
-/** Starts the real server with its own database, media directory, SMTP server and push gateway. */
+/** Starts the real server in this process, on its own infrastructure and port. */
 export async function createTestServer({
   settings,
   ...serverOptions
 }: TestServerOptions = {}): Promise<TestServer> {
-  const [databaseUrl, mediaDirectory, smtp, pushGateway] = await Promise.all([
-    createTemporaryDatabase(),
-    mkdtemp(join(tmpdir(), 'reencuentro-media-')),
-    startSmtpServer(),
-    startPushGateway(),
-  ]);
+  const infrastructure = await createInfrastructure();
   const config = loadConfig({
-    ...schoolSettings,
-    DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: mediaDirectory,
-    SMTP_URL: smtp.url,
-    PUSH_GATEWAY_URL: pushGateway.url,
-    SIGNING_SECRET: randomBytes(32).toString('hex'),
+    ...infrastructure.settings,
     PUBLIC_URL: 'http://127.0.0.1',
     PORT: '0',
     ...settings,
@@ -64,14 +41,7 @@ export async function createTestServer({
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const server = await createServer(
-    {
-      config,
-      clock,
-      logger,
-      mailer: createSmtpMailer(config),
-      mediaStorage: await createDirectoryStorage(mediaDirectory),
-      pushSender: createGorushSender(config),
-    },
+    { ...(await createDependencies(config)), clock, logger },
     serverOptions,
   );
   const url = await server.start();
@@ -79,24 +49,17 @@ export async function createTestServer({
   config.PUBLIC_URL = url;
 
   return {
+    ...infrastructure,
     url,
     context: server.context,
     database: server.context.database,
     clock,
-    smtp,
-    pushGateway,
-    mediaDirectory,
     logLines,
     anonymous: new ApiClient(url),
     async stop() {
       server.app.server.closeAllConnections();
       await server.stop();
-      await Promise.all([
-        smtp.stop(),
-        pushGateway.stop(),
-        dropDatabase(databaseUrl),
-        rm(mediaDirectory, { recursive: true, force: true }),
-      ]);
+      await infrastructure.stop();
     },
   };
 }

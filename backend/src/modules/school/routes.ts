@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 
 import { implementEndpoints, type ServerModule } from '#http/routes';
 
+import { registerAppLinkFiles } from './app-links';
+
 export const schoolModule: ServerModule = {
   routes: implementEndpoints(schoolEndpoints, {
     async getHealth({ database }) {
@@ -17,4 +19,5 @@ export const schoolModule: ServerModule = {
     }),
     getOpenApiDocument: (_context, request) => request.server.swagger(),
   }),
+  registerPages: registerAppLinkFiles,
 };

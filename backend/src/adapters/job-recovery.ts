@@ -1,0 +1,24 @@
+// graphile-worker keeps a dead worker's jobs locked for four hours; heartbeats cut that to seconds.
+import { sql } from 'kysely';
+
+import type { Database } from './database/connection';
+
+export const HEARTBEAT_INTERVAL_MS = 5000;
+const heartbeatCutoff = sql<string>`now() - interval '30 seconds'`;
+
+export async function recordHeartbeat(database: Database, workerId: string): Promise<void> {
+  await database
+    .insertInto('jobHeartbeats')
+    .values({ workerId })
+    .onConflict((conflict) => conflict.column('workerId').doUpdateSet({ seenAt: sql`now()` }))
+    .execute();
+}
+
+/** An idle worker sends no heartbeat, so this also frees a job whose fetch response was lost. */
+export async function unlockAbandonedJobs(database: Database): Promise<void> {
+  await database.deleteFrom('jobHeartbeats').where('seenAt', '<', heartbeatCutoff).execute();
+  await sql`select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where locked_at < ${heartbeatCutoff} and locked_by not in (select worker_id from job_heartbeats)
+    having count(*) > 0`.execute(database);
+}
