@@ -6,7 +6,7 @@ import { type Expression, type InferResult, sql } from 'kysely';
 import type { Database } from '#adapters/database/connection';
 import type { ViewerContext } from '#context';
 import { requireFound } from '#http/api-error';
-import { fetchPage, type Keyset, mapPage } from '#http/pagination';
+import { fetchPage, type Keyset } from '#http/pagination';
 import { matchesName } from '#modules/members/search-document';
 import { addPhotoUrl, selectMemberSummary } from '#modules/members/summary';
 
@@ -33,10 +33,16 @@ function selectGuestIds(eventId: string, filter: GuestQuery['filter']): Expressi
   }[filter];
 }
 
-/** Every member, with their answer and check-in if they have one. */
-function selectGuests(database: Database, eventId: string) {
+function selectMembers(database: Database) {
   return database
     .selectFrom('users')
+    .select(['users.id as userId', 'users.sortName'])
+    .where('users.status', 'in', ['approved', 'suspended']);
+}
+
+/** Every member, with their answer and check-in if they have one. */
+function selectGuests(database: Database, eventId: string) {
+  return selectMembers(database)
     .leftJoin('rsvps', (join) =>
       join.onRef('rsvps.userId', '=', 'users.id').on('rsvps.eventId', '=', eventId),
     )
@@ -44,16 +50,13 @@ function selectGuests(database: Database, eventId: string) {
       join.onRef('checkIns.userId', '=', 'users.id').on('checkIns.eventId', '=', eventId),
     )
     .select([
-      'users.id as userId',
-      'users.sortName',
       'users.memberNumber',
       'users.email',
       'users.status',
       'rsvps.answer',
       'checkIns.checkedInAt',
       selectMemberSummary('users').as('member'),
-    ])
-    .where('users.status', 'in', ['approved', 'suspended']);
+    ]);
 }
 
 export type GuestRow = InferResult<ReturnType<typeof selectGuests>>[number];
@@ -88,7 +91,7 @@ export async function listGuests(
   const { database } = context;
   await getEventRow(context, eventId);
   const guestIds = selectGuestIds(eventId, filter);
-  const matches = selectGuests(database, eventId).where((eb) =>
+  const matches = selectMembers(database).where((eb) =>
     MEMBER_NUMBER_PATTERN.test(q) ? eb('users.memberNumber', '=', q) : matchesName('users', q),
   );
   const guests = matches.select(sql.lit<number>(0).as('tier')).where('users.id', 'in', guestIds);
@@ -98,13 +101,19 @@ export async function listGuests(
     .orderBy('users.sortName')
     .orderBy('users.id')
     .limit(PAGE_SIZE);
-  const rows = q && filter === 'all' ? guests.unionAll((eb) => eb.parens(otherMembers)) : guests;
-  const page = await fetchPage(
-    database.selectFrom(rows.as('guest')).selectAll(),
+  const ranked = q && filter === 'all' ? guests.unionAll((eb) => eb.parens(otherMembers)) : guests;
+  // Only names are sorted; the details are read for the page alone.
+  const { items, nextCursor } = await fetchPage(
+    database.selectFrom(ranked.as('ranked')).selectAll(),
     guestsFirst,
     cursor,
   );
-  return mapPage(page, (row) => convertToGuest(context, eventId, row));
+  const userIds = items.map(({ userId }) => userId);
+  const rows = await selectGuests(database, eventId)
+    .where('users.id', '=', sql<string>`any(${userIds})`)
+    .orderBy(sql`array_position(${userIds}, users.id)`)
+    .execute();
+  return { items: rows.map((row) => convertToGuest(context, eventId, row)), nextCursor };
 }
 
 export async function listAllGuestRows(

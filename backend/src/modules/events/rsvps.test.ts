@@ -8,8 +8,10 @@ import { test } from '@reencuentro/dev/testing/vitest';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
-function createMembers(server, memberCount) {
-  return Promise.all(Array.from({ length: memberCount }, () => createApprovedMember(server)));
+async function createMembers(server, memberCount) {
+  const members = [];
+  while (members.length < memberCount) members.push(await createApprovedMember(server));
+  return members;
 }
 
 function sendAnswer(member, event, answer) {

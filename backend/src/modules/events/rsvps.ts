@@ -78,7 +78,9 @@ export async function listAttendees(
       sql<number>`(user_id not in ${connectedIds})::integer`.as('tier'),
     ])
     .where('eventId', '=', eventId)
-    .where('answer', '=', sql.lit('going'));
+    .where('answer', '=', sql.lit('going'))
+    // Sorted before the join, so that only the page's users are read.
+    .orderBy(sql`tier, updated_at, user_id`);
   const query = database
     .selectFrom(goingRsvps.as('going'))
     .innerJoin('users', 'users.id', 'going.userId')
