@@ -24,8 +24,15 @@ CREATE TABLE search_words (
 
 -- The word, and the word without each of its letters. Two words one edit apart share a variant.
 -- The cost makes the planner prefer the index even while the table is small.
-CREATE FUNCTION list_deletion_variants(word text) RETURNS text[] LANGUAGE sql IMMUTABLE COST 1000
-RETURN array(SELECT overlay(word PLACING '' FROM i FOR 1) FROM generate_series(1, char_length(word) + 1) AS i);
+CREATE FUNCTION list_deletion_variants(word text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE COST 1000 AS $$
+DECLARE
+  variants text[] := ARRAY[word];
+BEGIN
+  FOR letter_index IN 1..char_length(word) LOOP
+    variants := variants || overlay(word PLACING '' FROM letter_index FOR 1);
+  END LOOP;
+  RETURN variants;
+END $$;
 CREATE INDEX search_words_by_variant ON search_words
   USING gin (list_deletion_variants(word)) WITH (fastupdate = off);
 

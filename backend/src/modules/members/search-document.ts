@@ -67,6 +67,8 @@ export function buildSearchColumns(profile: SearchedProfile & Pick<User, 'fullNa
 /** A typed word matches the words that start with it, and its corrections. */
 export interface SearchTerm {
   word: string;
+  /** Every indexed word that starts with `word`, if known. GIN intersects these faster than a prefix. */
+  completions?: string[] | null;
   corrections?: string[];
 }
 
@@ -82,10 +84,10 @@ export function buildTextQuery(
   terms: SearchTerm[],
   { scope, filters = {}, isPhrase }: TextQueryOptions,
 ): string {
-  const marker = MARKERS[scope];
-  const operands = terms.map(({ word, corrections = [] }) => {
-    const alternatives = corrections.map((correction) => `'${marker}${correction}'`);
-    return `(${[`'${marker}${word}':*`, ...alternatives].join(' | ')})`;
+  const quoteWord = (word: string) => `'${MARKERS[scope]}${word}'`;
+  const operands = terms.map(({ word, completions, corrections = [] }) => {
+    const prefixMatches = completions?.map(quoteWord) ?? [`${quoteWord(word)}:*`];
+    return `(${[...prefixMatches, ...corrections.map(quoteWord)].join(' | ')})`;
   });
   return [operands.join(isPhrase ? ' <-> ' : ' & '), ...listFilterLexemes(filters)].join(' & ');
 }

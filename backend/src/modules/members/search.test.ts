@@ -124,7 +124,16 @@ test('paging through every tier returns each match once, in order', async ({ ser
     expectedIds.push(...members.map(({ id }) => id).sort());
   }
   const viewer = await createApprovedMember(server);
-  expect((await viewer.listAll('/members?q=elsa+prado')).map(({ id }) => id)).toEqual(expectedIds);
+  // The words' user counts select the strategy: one pass, tier by tier, or sampling.
+  for (const addedCount of [0, 10_000, 100_000]) {
+    await server.database
+      .updateTable('searchWords')
+      .set((eb) => ({ userCount: eb('userCount', '+', addedCount) }))
+      .where('word', 'in', ['elsa', 'prado'])
+      .execute();
+    const members = await viewer.listAll('/members?q=elsa+prado');
+    expect(members.map(({ id }) => id)).toEqual(expectedIds);
+  }
 });
 
 test('the directory omits applicants, suspended and blocked members, whom matchesName finds', async ({

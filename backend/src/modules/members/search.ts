@@ -1,14 +1,28 @@
 import { type Page, PAGE_SIZE } from '@reencuentro/contracts/common';
-import type { DirectoryQuery, Member } from '@reencuentro/contracts/members';
+import type { DirectoryFilters, DirectoryQuery, Member } from '@reencuentro/contracts/members';
 
+import type { Database } from '#adapters/database/connection';
 import type { ViewerContext } from '#context';
 import { createPage, decodeCursor, type Keyset, mapPage } from '#http/pagination';
 
+import { type DictionaryTerm, lookUpWords } from './dictionary';
 import { fetchMembersByName, selectVisibleMembers } from './queries';
 import { buildTextQuery, splitQuery } from './search-document';
-import { selectCorrectedMatches, selectExactMatches } from './search-queries';
+import {
+  type SearchValues,
+  selectByNameIndex,
+  selectByTextIndex,
+  type TierCriteria,
+  TIERS,
+} from './search-queries';
 import { addPhotoUrl } from './summary';
-import { findCorrections } from './typos';
+
+// These choose how the matches are read. They affect speed only, never the result.
+const MAX_MATCHES_RANKED_AT_ONCE = 600;
+const MIN_MATCHES_FOR_SAMPLING = 2500;
+const SAMPLE_SIZE = 800;
+const WORD_SELECTIVITY = 0.1;
+const GRAD_YEAR_SELECTIVITY = 0.02;
 
 const bestMatchFirst: Keyset<'tier' | 'sortName' | 'id'> = {
   direction: 'asc',
@@ -20,7 +34,48 @@ const bestMatchFirst: Keyset<'tier' | 'sortName' | 'id'> = {
 };
 const START_POSITION = [-1, '', null];
 
-/** Up to one row more than a page: matches of the words as typed, then matches with a typo. */
+function buildTierCriteria(terms: DictionaryTerm[], filters: DirectoryFilters): TierCriteria {
+  const exactTerms = terms.map((term) => ({ ...term, corrections: [] }));
+  return {
+    nameStart: terms.map(({ word }) => word).join(' '),
+    name: buildTextQuery(exactTerms, { scope: 'name', filters }),
+    anyField: buildTextQuery(exactTerms, { scope: 'anyField', filters }),
+    correctedPhrase: buildTextQuery(terms, { scope: 'name', filters, isPhrase: true }),
+    correctedName: buildTextQuery(terms, { scope: 'name', filters }),
+    correctedAnyField: buildTextQuery(terms, { scope: 'anyField', filters }),
+  };
+}
+
+function estimateMatchCount(terms: DictionaryTerm[], { gradYear }: DirectoryFilters): number {
+  const rarestWordCount = Math.min(...terms.map(({ userCount }) => userCount));
+  const otherWordCount = new Set(terms.map(({ word }) => word)).size - 1;
+  return (
+    rarestWordCount * WORD_SELECTIVITY ** otherWordCount * (gradYear ? GRAD_YEAR_SELECTIVITY : 1)
+  );
+}
+
+async function findTierMatches(
+  database: Database,
+  values: SearchValues,
+  tier: keyof TierCriteria,
+  estimatedCount: number,
+) {
+  const search = { ...values, onlyTier: TIERS.indexOf(tier) };
+  function scanNames(namePrefix: string, maxRowCount: number | null) {
+    const startName = search.cursorTier === search.onlyTier ? search.cursorName : namePrefix;
+    return selectByNameIndex(database, { ...search, namePrefix, startName, maxRowCount });
+  }
+
+  if (tier === 'nameStart') return scanNames(search.nameStart, null);
+  // For a word that much of the school has, such as its city, the next few users fill the page.
+  if (estimatedCount >= MIN_MATCHES_FOR_SAMPLING) {
+    const sample = await scanNames('', SAMPLE_SIZE);
+    if (sample.length > PAGE_SIZE) return sample;
+  }
+  return selectByTextIndex(database, { ...search, textQuery: search[tier] });
+}
+
+/** The matches after the cursor, best first: more than a page, or all that are left. */
 async function findMatches(
   { database, viewer, clock }: ViewerContext,
   words: string[],
@@ -29,32 +84,32 @@ async function findMatches(
   const [cursorTier, cursorName, cursorId] = cursor
     ? decodeCursor(bestMatchFirst, cursor)
     : START_POSITION;
-  const terms = words.map((word) => ({ word }));
-  const anyField = buildTextQuery(terms, { scope: 'anyField', filters });
+  const terms = await lookUpWords(database, words);
+  const estimatedCount = estimateMatchCount(terms, filters);
+  if (estimatedCount === 0) return [];
+
   const search = {
+    ...buildTierCriteria(terms, filters),
     viewerId: viewer.id,
     now: clock.now(),
     cursorTier,
     cursorName,
     cursorId,
-    anyField,
+    onlyTier: null,
   };
-  const exactMatches = await selectExactMatches(database, {
-    ...search,
-    nameStart: words.join(' '),
-    name: buildTextQuery(terms, { scope: 'name', filters }),
-  });
-  if (exactMatches.length > PAGE_SIZE) return exactMatches;
+  if (estimatedCount <= MAX_MATCHES_RANKED_AT_ONCE) {
+    return selectByTextIndex(database, { ...search, textQuery: search.correctedAnyField });
+  }
 
-  const correctedTerms = await findCorrections(database, words);
-  if (correctedTerms.every(({ corrections }) => corrections.length === 0)) return exactMatches;
-  const correctedMatches = await selectCorrectedMatches(database, {
-    ...search,
-    correctedPhrase: buildTextQuery(correctedTerms, { scope: 'name', filters, isPhrase: true }),
-    correctedName: buildTextQuery(correctedTerms, { scope: 'name', filters }),
-    correctedAnyField: buildTextQuery(correctedTerms, { scope: 'anyField', filters }),
-  });
-  return [...exactMatches, ...correctedMatches];
+  const firstTierIndex = terms.every(({ isKnown }) => isKnown)
+    ? 0
+    : TIERS.indexOf('correctedPhrase');
+  const matches = [];
+  for (const tier of TIERS.slice(Math.max(firstTierIndex, Number(cursorTier)))) {
+    matches.push(...(await findTierMatches(database, search, tier, estimatedCount)));
+    if (matches.length > PAGE_SIZE) break;
+  }
+  return matches;
 }
 
 export async function searchMembers(
