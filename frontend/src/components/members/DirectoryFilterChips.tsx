@@ -85,7 +85,6 @@ export function DirectoryFilterChips({ filters, onChange }: DirectoryFilterChips
       {ownGradYear !== null && filters.gradYear === undefined && (
         <Chip
           label="Mi promoción"
-          icon="mortar-board"
           tone="raised"
           onPress={() => onChange({ ...filters, gradYear: ownGradYear })}
         />

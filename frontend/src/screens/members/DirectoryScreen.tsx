@@ -50,7 +50,7 @@ export function DirectoryScreen() {
             </TabHeader>
             <SearchInput
               label="Buscar exalumnos"
-              placeholder="Nombre, empresa, carrera o ciudad"
+              placeholder="Nombre, empresa, ciudad…"
               value={text}
               onChange={setText}
             />
