@@ -154,7 +154,8 @@ test('a roster takes members and guests, and marks a player of another team', as
   await expect(playerPage).toHaveURL(`${path}?tab=teams`);
   await expect(getCard(playerPage, 'Osos')).toContainText('Tomás Lara');
   await getButton(playerPage, /^Pumas/).click();
-  await expect(getButton(playerPage, /^Raúl Soto/)).toBeVisible();
+  await getButton(playerPage, /^Raúl Soto/).click();
+  await expect(playerPage).toHaveURL(`/members/${opponent.id}`);
 });
 
 test("a follower's notification opens the results", async ({ server, openApp }) => {

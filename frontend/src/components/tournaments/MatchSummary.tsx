@@ -23,8 +23,8 @@ interface MatchSummaryProps {
 }
 
 const useStyles = createStyles((colors) => ({
-  teamName: { flex: 1 },
-  pill: { paddingHorizontal: 14, paddingVertical: 5, borderRadius: metrics.pillRadius },
+  teamName: { flex: 1, minWidth: 0 },
+  pill: { paddingHorizontal: 11, paddingVertical: 5, borderRadius: metrics.pillRadius },
   scheduled: { backgroundColor: colors.chipBackground },
   played: { backgroundColor: colors.primaryContainer },
 }));

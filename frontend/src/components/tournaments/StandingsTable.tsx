@@ -24,13 +24,14 @@ export const STANDINGS_LEGEND = columns
 // Rows extend this far into the card's padding, so that a highlighted row has room around its text.
 const ROW_OUTSET = 8;
 const MIN_TABLE_WIDTH = 270;
+const FLEX_PER_DIGIT = 0.47;
 
 const useStyles = createStyles((colors) => ({
   scrollView: { marginHorizontal: -ROW_OUTSET, marginVertical: -6 },
   row: { minHeight: 38, paddingHorizontal: 4, paddingVertical: 4, borderRadius: 12 },
   ownRow: { backgroundColor: colors.primaryContainer },
   rank: { flex: 0.8 },
-  name: { flex: 3.7, paddingLeft: 4, textAlign: 'left' },
+  name: { flex: 3.7, minWidth: 0, paddingLeft: 4, textAlign: 'left' },
   cell: { flex: 1, textAlign: 'center' },
 }));
 
@@ -60,6 +61,12 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
   const availableWidth = useScreenLayout().contentWidth - 2 * (metrics.cardPadding - ROW_OUTSET);
   const width = Math.max(availableWidth, MIN_TABLE_WIDTH * useWindowDimensions().fontScale);
 
+  // A column widens once its values have three digits, as basketball scores do.
+  const sizedColumns = columns.map((column) => {
+    const digitCount = String(Math.max(...standings.map((row) => row[column.field]))).length;
+    return { ...column, style: { flex: Math.max(1, digitCount * FLEX_PER_DIGIT) } };
+  });
+
   function renderRow(standing: Standing, index: number) {
     const isOwnTeam = standing.teamId === ownTeamId;
     return (
@@ -80,8 +87,12 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
         >
           {standing.teamName}
         </Cell>
-        {columns.map(({ field }) => (
-          <Cell key={field} {...(field === 'points' && { weight: 'bold', color: 'primaryText' })}>
+        {sizedColumns.map(({ field, style }) => (
+          <Cell
+            key={field}
+            style={style}
+            {...(field === 'points' && { weight: 'bold', color: 'primaryText' })}
+          >
             {standing[field]}
           </Cell>
         ))}
@@ -97,8 +108,8 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
             #
           </HeaderCell>
           <HeaderCell style={styles.name}>Equipo</HeaderCell>
-          {columns.map((column) => (
-            <HeaderCell key={column.field} aria-label={column.label}>
+          {sizedColumns.map((column) => (
+            <HeaderCell style={column.style} key={column.field} aria-label={column.label}>
               {column.abbreviation}
             </HeaderCell>
           ))}
