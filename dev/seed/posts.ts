@@ -59,9 +59,13 @@ async function seedPost(
   }
 }
 
-export async function seedPosts(seed: SeedContext, activeTournamentId?: string): Promise<void> {
+export async function seedPosts(seed: SeedContext): Promise<void> {
   for (const [index, content] of WALL_POSTS.entries()) await seedPost(seed, content, index);
-  if (!activeTournamentId) return;
+  const tournament = await seed.context.database
+    .selectFrom('tournaments')
+    .select('id')
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow();
   for (const [index, content] of TOURNAMENT_POSTS.entries())
-    await seedPost(seed, content, index, activeTournamentId);
+    await seedPost(seed, content, index, tournament.id);
 }

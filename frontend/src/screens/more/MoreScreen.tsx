@@ -7,14 +7,15 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { MemberHeadline } from '@/components/members/MemberHeadline';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectSheet } from '@/components/ui/SelectSheet';
+import { Row } from '@/components/ui/Stack';
 import { useQuery } from '@/hooks/useQuery';
 import { useCurrentUser, useIsAdmin } from '@/store/session';
 import { type Appearance, useSettingsStore } from '@/store/settings';
-import { formatGradYear } from '@/utils/text';
 
 const APPEARANCE_OPTIONS: Option<Appearance>[] = [
   { value: 'auto', label: 'Automática' },
@@ -35,19 +36,45 @@ export function MoreScreen() {
       <ScrollContent>
         <TabHeader title="Más" />
         <Card>
-          <MemberHeadline member={user} details={[formatGradYear(user)]} />
+          <Row>
+            <MemberHeadline member={user} details={['Ver y editar mi perfil']} />
+            {user.memberNumber !== null && (
+              <Button
+                label="Credencial"
+                icon="id-badge"
+                size="small"
+                onPress={() => navigation.navigate('Credential')}
+              />
+            )}
+          </Row>
         </Card>
-        {isAdmin && (
-          <Card title="Comunidad" gap={0}>
+        <Card title="Comunidad" gap={0}>
+          <MenuRow icon="image" label="Galería" onPress={() => navigation.navigate('Albums')} />
+          <MenuRow
+            icon="briefcase"
+            label="Oportunidades"
+            onPress={() => navigation.navigate('Opportunities')}
+          />
+          <MenuRow
+            icon="people"
+            label="Mis conexiones"
+            onPress={() => navigation.navigate('Connections')}
+          />
+          {isAdmin && (
             <MenuRow
               icon="shield-check"
               label="Administración"
               badgeCount={applicantCount.data?.pendingCount}
               onPress={() => navigation.navigate('Admin')}
             />
-          </Card>
-        )}
+          )}
+        </Card>
         <Card title="Ajustes" gap={0}>
+          <MenuRow
+            icon="bell"
+            label="Notificaciones"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <MenuRow
             icon="moon"
             label="Apariencia"

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { ProfilePrompt } from '@/components/members/ProfilePrompt';
 import { PostFeed } from '@/components/posts/PostFeed';
+import { UpcomingChips } from '@/components/posts/UpcomingChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCurrentUser } from '@/store/session';
 import { useSchool } from '@/store/settings';
@@ -19,7 +21,14 @@ export function WallScreen() {
   return (
     <Screen>
       <PostFeed
-        header={<TabHeader title={school.name} />}
+        header={
+          <>
+            <TabHeader title={school.name}>
+              <UpcomingChips />
+            </TabHeader>
+            <ProfilePrompt />
+          </>
+        }
         gradYear={authorFilter === 'class' && gradYear ? gradYear : undefined}
         filterControl={
           gradYear !== null && (
