@@ -1,4 +1,5 @@
 import type { PushToken } from '@reencuentro/contracts/notifications';
+import { sql } from 'kysely';
 
 import type { Database } from '#adapters/database/connection';
 import { enqueueJob, type Job } from '#adapters/job-queue';
@@ -61,6 +62,8 @@ export const sendPushBatchJob: Job<{ notificationId: string; sessionIds: string[
     const devices = await selectDevices(database, notificationId)
       .select(['token', 'platform'])
       .where('sessions.id', 'in', sessionIds)
+// A new notification has no statistics, so the planner would otherwise walk all of its recipients.
+.where('recipient.userId', '=', sql<string>`any(array(select user_id from sessions where id = any(${sessionIds})))`)
       .execute();
     if (!pushSender || !content || devices.length === 0) return;
 

@@ -6,6 +6,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { metrics } from '@/constants/theme';
 
+const MAX_DISPLAY_LENGTH = 24;
+
 const styles = StyleSheet.create({
   wordmarkRow: { minHeight: 56 },
   largeTitle: { paddingHorizontal: metrics.screenMargin },
@@ -15,7 +17,7 @@ const styles = StyleSheet.create({
 export function LargeTitle({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <Column gap={8} style={styles.largeTitle}>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={title.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>
         {title}
       </Text>
       {children}

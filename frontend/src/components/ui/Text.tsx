@@ -38,7 +38,8 @@ export function Text({
       maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
       style={[
         variantStyles[variant],
-        { color: colors[color], textAlign: align },
+        // In a browser, a flex item without `minWidth` cannot shrink below its longest word.
+{ color: colors[color], textAlign: align, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}
