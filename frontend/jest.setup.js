@@ -13,6 +13,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+require('@notifee/react-native').default.getInitialNotification.mockResolvedValue(null);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // expo-notifications publishes no mock: this is a phone on which permission was never requested.

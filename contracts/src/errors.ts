@@ -10,6 +10,8 @@ import { albumErrorStatuses } from './albums';
 import { opportunityErrorStatuses } from './opportunities';
 import { tournamentErrorStatuses } from './tournaments';
 import { postErrorStatuses } from './posts';
+import { studentRecordErrorStatuses } from './student-records';
+import { moderationErrorStatuses } from './moderation';
 import { userStatusSchema } from './users';
 
 /** The HTTP status of every error code. */
@@ -22,6 +24,8 @@ export const errorStatuses = {
   ...albumErrorStatuses,
   ...opportunityErrorStatuses,
   ...tournamentErrorStatuses,
+  ...studentRecordErrorStatuses,
+  ...moderationErrorStatuses,
   ...mediaErrorStatuses,
   ...postErrorStatuses,
 };

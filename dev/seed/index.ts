@@ -7,6 +7,8 @@ import { seedEvents } from './events';
 import { seedAlbums } from './albums';
 import { seedOpportunities } from './opportunities';
 import { seedTournaments } from './tournaments';
+import { seedStudentRecords } from './student-records';
+import { seedModeration } from './moderation';
 import { seedPosts } from './posts';
 
 /** Fills a database that has no accounts with a fictional school, in one transaction. */
@@ -20,6 +22,8 @@ export async function seedDatabase(context: AppContext): Promise<void> {
     await seedOpportunities(seed);
     await seedTournaments(seed);
     await seedPosts(seed);
+    await seedStudentRecords(seed);
+    await seedModeration(seed);
     // Seeding sends no mail.
     await discardTransactionJobs(context.database);
   });

@@ -37,7 +37,7 @@ async function createAccount(
   return runInTransaction(server.context, async (context) => {
     const applicant = await insertUser(context.database, values);
     const user = isApproved ? await approveApplicant(context, applicant.id) : applicant;
-    // A new test account starts with an empty inbox and no notifications.
+    // The approval is listed among the account's notifications, but sends no mail or push.
     await discardTransactionJobs(context.database);
     const { token } = await createSession(context, user);
     return Object.assign(new ApiClient(server.url, token), user, { password, token });

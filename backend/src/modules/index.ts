@@ -12,6 +12,11 @@ import { eventsModule } from './events/routes';
 import { albumsModule } from './albums/routes';
 import { opportunitiesModule } from './opportunities/routes';
 import { tournamentsModule } from './tournaments/routes';
+import { studentRecordsModule } from './student-records/routes';
+import { moderationModule } from './moderation/routes';
+import { accountDataModule } from './account-data/routes';
+import { auditLogModule } from './audit-log/routes';
+import { publicPagesModule } from './public-pages/routes';
 import { schoolModule } from './school/routes';
 
 export const serverModules: ServerModule[] = [
@@ -27,5 +32,10 @@ export const serverModules: ServerModule[] = [
   albumsModule,
   opportunitiesModule,
   tournamentsModule,
+  studentRecordsModule,
+  moderationModule,
+  accountDataModule,
+  auditLogModule,
+  publicPagesModule,
   schoolModule,
 ];

@@ -1,8 +1,16 @@
 // date-fns-tz reads offsets through Intl.DateTimeFormat#formatToParts, which Hermes implements.
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { formatDate } from './dates';
+
+const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
 
 export interface WallClockTime {
   /** `YYYY-MM-DD` */
@@ -12,10 +20,13 @@ export interface WallClockTime {
 }
 
 export function convertToWallClock(instant: string | Date, timeZone: string): WallClockTime {
-  return {
-    date: formatInTimeZone(instant, timeZone, 'yyyy-MM-dd'),
-    time: formatInTimeZone(instant, timeZone, 'HH:mm'),
-  };
+  const parts = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FORMAT, timeZone }).formatToParts(
+    new Date(instant),
+  );
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
 export function convertToInstant({ date, time }: WallClockTime, timeZone: string): string {

@@ -62,8 +62,12 @@ export const sendPushBatchJob: Job<{ notificationId: string; sessionIds: string[
     const devices = await selectDevices(database, notificationId)
       .select(['token', 'platform'])
       .where('sessions.id', 'in', sessionIds)
-// A new notification has no statistics, so the planner would otherwise walk all of its recipients.
-.where('recipient.userId', '=', sql<string>`any(array(select user_id from sessions where id = any(${sessionIds})))`)
+      // A new notification has no statistics, so the planner would otherwise walk all of its recipients.
+      .where(
+        'recipient.userId',
+        '=',
+        sql<string>`any(array(select user_id from sessions where id = any(${sessionIds})))`,
+      )
       .execute();
     if (!pushSender || !content || devices.length === 0) return;
 

@@ -7,6 +7,8 @@ import { eventErrorMessages } from './events';
 import { albumErrorMessages } from './albums';
 import { opportunityErrorMessages } from './opportunities';
 import { tournamentErrorMessages } from './tournaments';
+import { studentRecordErrorMessages } from './student-records';
+import { moderationErrorMessages } from './moderation';
 import { mediaErrorMessages } from './media';
 import { postErrorMessages } from './posts';
 
@@ -33,6 +35,8 @@ const errorMessages: Record<RequestErrorCode, string> = {
   ...albumErrorMessages,
   ...opportunityErrorMessages,
   ...tournamentErrorMessages,
+  ...studentRecordErrorMessages,
+  ...moderationErrorMessages,
   ...mediaErrorMessages,
   ...postErrorMessages,
 };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Post } from '@reencuentro/contracts/posts';
-import { lazy, Suspense, useEffect, useId, useState } from 'react';
+import { lazy, Suspense, useId, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { metrics } from '@/constants/theme';
 import { createStyles } from '@/contexts/theme';
 import { useAction } from '@/hooks/useAction';
-import { pauseVideo, usePlaybackStore } from '@/store/playback';
+import { usePlaybackStore } from '@/store/playback';
 import { refreshPost } from '@/store/posts';
 
 import { getCardAspectRatio } from './PostPhotos';
@@ -52,9 +52,8 @@ export function PostVideo({
   const [playbackUrl, setPlaybackUrl] = useState<string>();
   const [isUnsupported, setIsUnsupported] = useState(false);
 
-  useEffect(() => {
-    if (isActive && !isFocused) pauseVideo();
-  }, [isActive, isFocused]);
+  // Leaving the screen ends playback.
+  if (!isFocused && playbackUrl) setPlaybackUrl(undefined);
 
   const [startPlayback] = useAction(async () => {
     setIsUnsupported(false);

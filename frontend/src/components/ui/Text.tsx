@@ -39,7 +39,7 @@ export function Text({
       style={[
         variantStyles[variant],
         // In a browser, a flex item without `minWidth` cannot shrink below its longest word.
-{ color: colors[color], textAlign: align, minWidth: 0 },
+        { color: colors[color], textAlign: align, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

@@ -8,6 +8,8 @@ import { ResetPasswordScreen } from '@/screens/accounts/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/accounts/SignInScreen';
 import { WelcomeScreen } from '@/screens/accounts/WelcomeScreen';
 
+import { accountDataRoutes } from './account-data';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     Welcome: undefined;
@@ -54,4 +56,5 @@ export const applicantRoutes: RouteTable = {
     component: EditApplicationScreen,
   },
   ...accountRoutes,
+  ...accountDataRoutes,
 };

@@ -9,6 +9,9 @@ import { eventRoutes, eventsTab } from './events';
 import { albumRoutes } from './albums';
 import { opportunityRoutes } from './opportunities';
 import { tournamentRoutes, cupTab } from './tournaments';
+import { studentRecordRoutes } from './student-records';
+import { moderationRoutes } from './moderation';
+import { accountDataRoutes } from './account-data';
 import { moreRoutes, moreTab } from './more';
 import { notificationRoutes } from './notifications';
 import { postRoutes, wallTab } from './posts';
@@ -24,6 +27,9 @@ export const communityRoutes: RouteTable = {
   ...albumRoutes,
   ...opportunityRoutes,
   ...tournamentRoutes,
+  ...studentRecordRoutes,
+  ...moderationRoutes,
+  ...accountDataRoutes,
   ...moreRoutes,
   ...notificationRoutes,
   ...accountRoutes,

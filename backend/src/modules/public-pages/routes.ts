@@ -1,0 +1,3 @@
+import type { ServerModule } from '#http/routes';
+
+export const publicPagesModule: ServerModule = { routes: [] };
