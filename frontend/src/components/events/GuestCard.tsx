@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { formatDate } from '@/utils/dates';
-import { formatGradYear, joinDetails } from '@/utils/text';
+import { formatGradYear } from '@/utils/text';
 
 import type { CheckInController } from './useCheckInController';
 
@@ -23,11 +23,10 @@ export function GuestHeadline({
   guest: Guest;
   avatarSize?: number;
 }) {
-  const details = joinDetails(formatGradYear(member), memberNumber && `N.º ${memberNumber}`);
   return (
     <MemberHeadline
       member={member}
-      details={[details]}
+      details={[formatGradYear(member), memberNumber && `N.º ${memberNumber}`]}
       avatarSize={avatarSize}
       linksToProfile={false}
     />
