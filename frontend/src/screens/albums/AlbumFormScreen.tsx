@@ -4,15 +4,12 @@ import { type Album, albumDetailsSchema, albumEndpoints } from '@reencuentro/con
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
+import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
-import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { getYearOptions } from '@/constants/options';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEntityQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { albumEntity, createDraftAlbum, updateAlbum } from '@/store/albums';
 
@@ -53,16 +50,17 @@ function AlbumForm({ album }: { album?: Album }) {
   );
 }
 
-function SavedAlbumForm({ id }: { id: string }) {
-  const query = useEntityQuery(albumEntity, albumEndpoints.getAlbum, id);
-  return <QueryView query={query}>{(album) => <AlbumForm album={album} />}</QueryView>;
-}
-
 export function AlbumFormScreen({ route }: ScreenProps<'AlbumForm'>) {
   const id = route.params?.id;
   return (
-    <Screen title={id ? 'Editar álbum' : 'Nuevo álbum'} isWide>
-      <ScrollContent>{id ? <SavedAlbumForm id={id} /> : <AlbumForm />}</ScrollContent>
-    </Screen>
+    <EntityFormScreen
+      title={id ? 'Editar álbum' : 'Nuevo álbum'}
+      entityType={albumEntity}
+      endpoint={albumEndpoints.getAlbum}
+      id={id}
+      isWide
+    >
+      {(album) => <AlbumForm album={album} />}
+    </EntityFormScreen>
   );
 }

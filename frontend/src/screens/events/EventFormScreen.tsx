@@ -10,14 +10,11 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
+import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
-import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEntityQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { eventEntity, saveEvent } from '@/store/events';
 import { showToast } from '@/utils/toast';
@@ -79,16 +76,17 @@ function EventForm({ event }: { event?: SchoolEvent }) {
   );
 }
 
-function SavedEventForm({ id }: { id: string }) {
-  const query = useEntityQuery(eventEntity, eventEndpoints.getEvent, id);
-  return <QueryView query={query}>{(event) => <EventForm event={event} />}</QueryView>;
-}
-
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>) {
   const id = route.params?.id;
   return (
-    <Screen title={id ? 'Editar evento' : 'Nuevo evento'} isWide>
-      <ScrollContent>{id ? <SavedEventForm id={id} /> : <EventForm />}</ScrollContent>
-    </Screen>
+    <EntityFormScreen
+      title={id ? 'Editar evento' : 'Nuevo evento'}
+      entityType={eventEntity}
+      endpoint={eventEndpoints.getEvent}
+      id={id}
+      isWide
+    >
+      {(event) => <EventForm event={event} />}
+    </EntityFormScreen>
   );
 }
