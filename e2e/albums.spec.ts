@@ -60,6 +60,7 @@ test('the office uploads photos, retries only the failure, edits them and publis
   await selectPhotoAction(page, 'Editar pie de foto');
   await getField(page, 'Pie de foto').fill('El brindis');
   await confirmDialog(page, 'Guardar');
+  await expect(getPhoto(page, 'El brindis')).toBeInViewport({ ratio: 0.99 });
   await selectPhotoAction(page, 'Usar como portada');
   await expect(getText(page, 'Portada actualizada.')).toBeVisible();
   await page.goBack();
@@ -105,4 +106,21 @@ test('the viewer swipes past a page boundary and its URL survives a reload', asy
   await admin.call('DELETE', `/photos/${photos[20].id}`);
   await page.reload();
   await expect(getText(page, 'Esta foto ya no está disponible')).toBeVisible();
+});
+
+test("deleting the last photo of the grid's second page shows the one before it", async ({
+  server,
+  openApp,
+}) => {
+  const admin = await createAdministrator(server);
+  const page = await openApp(admin, (await createTestAlbum(admin, 22)).albumPath);
+  await getButton(page, /^Foto 22 /).click();
+  await expect(getPhoto(page, 'Recuerdo 22')).toBeInViewport({ ratio: 0.99 });
+  await selectPhotoAction(page, 'Eliminar foto');
+  await confirmDialog(page, 'Eliminar');
+
+  await expect(getPhoto(page, 'Recuerdo 21')).toBeInViewport({ ratio: 0.99 });
+  await getButton(page, 'Cerrar').click();
+  await expect(getButton(page, /^Foto 21 /)).toBeInViewport();
+  await expect(getText(page, '21 fotos')).toBeVisible();
 });
