@@ -64,6 +64,14 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
+export const emailChangeSchema = z.object({
+  email: emailSchema,
+  currentPassword: currentPasswordSchema,
+});
+export type EmailChange = z.output<typeof emailChangeSchema>;
+
+export const emailConfirmationSchema = z.object({ code: emailCodeSchema });
+
 /** Drops the separators of a phone number: `+56 9 1234-5678` gives `+56912345678`. */
 export function normalizePhone(phone: string): string {
   return phone.replace(/[\s().\p{Pd}\p{Cf}]/gu, '');
@@ -158,5 +166,26 @@ export const accountEndpoints = {
     summary: 'Change the password and end the other sessions',
     access: 'authenticated',
     body: passwordChangeSchema,
+  },
+  requestEmailConfirmation: {
+    method: 'POST',
+    path: '/me/email/confirm-request',
+    summary: "E-mail a confirmation code to the account's address",
+    access: 'authenticated',
+  },
+  requestEmailChange: {
+    method: 'POST',
+    path: '/me/email/change-request',
+    summary: 'E-mail a confirmation code to a new address; the old one stays until it is entered',
+    access: 'authenticated',
+    body: emailChangeSchema,
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/me/email/confirm',
+    summary: "Make the address that received the code the account's confirmed address",
+    access: 'authenticated',
+    body: emailConfirmationSchema,
+    response: userSchema,
   },
 } satisfies Endpoints;

@@ -37,6 +37,8 @@ export type MemberSummary = z.infer<typeof memberSummarySchema>;
 /** A whole account, for its owner and for administrators. */
 export const userSchema = memberSummarySchema.extend({
   email: z.string(),
+  /** The owner entered a code that was sent to `email`. */
+  isEmailConfirmed: z.boolean(),
   country: z.string().nullable(),
   city: z.string().nullable(),
   studentId: z.string().nullable(),

@@ -6,7 +6,7 @@ import { createFieldError } from '#http/api-error';
 import type { RateLimit } from '#http/rate-limits';
 
 import { redeemEmailCode, requestEmailCode } from './email-codes';
-import { selectUsers, updateUser, type UserRow } from './queries';
+import { findUserIdByEmail, selectUsers, updateUser, type UserRow } from './queries';
 import { deleteSessions } from './sessions';
 
 const FAILED_LOGIN_LIMIT: RateLimit = {
@@ -76,12 +76,7 @@ export async function changePassword(
 }
 
 async function findResetCodeOwner({ database }: AppContext, email: string) {
-  const user = await database
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  return { userId: user?.id, purpose: 'password_reset' as const };
+  return { userId: await findUserIdByEmail(database, email), purpose: 'password_reset' as const };
 }
 
 export async function requestPasswordReset(context: AppContext, email: string): Promise<void> {

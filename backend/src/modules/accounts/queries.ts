@@ -1,11 +1,11 @@
 import type { User } from '@reencuentro/contracts/users';
-import type { Insertable, Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 
 import type { Database } from '#adapters/database/connection';
 import { isConstraintViolation } from '#adapters/database/errors';
 import type { Users } from '#adapters/database/schema.generated';
 import { runInTransaction } from '#context';
-import { createFieldError, requireFound } from '#http/api-error';
+import { type ApiError, createFieldError, requireFound } from '#http/api-error';
 import { buildSearchColumns, SEARCHED_FIELDS } from '#modules/members/search-document';
 
 export type UserRow = Omit<User, 'photoUrl'>;
@@ -13,6 +13,7 @@ export type UserRow = Omit<User, 'photoUrl'>;
 export const userColumns = [
   'users.id',
   'users.email',
+  'users.isEmailConfirmed',
   'users.fullName',
   'users.gradYear',
   'users.country',
@@ -39,6 +40,21 @@ export const userColumns = [
   'users.createdAt',
 ] as const;
 
+/** The `users` row is a member whose new name or class year waits for an administrator. */
+export const hasChangeRequest = sql<boolean>`(users.status = 'approved'
+  and (users.requested_full_name is not null or users.requested_grad_year is not null))`;
+
+export function countWaitingReviews(database: Database) {
+  return database
+    .selectFrom('users')
+    .select((eb) => [
+      eb.fn.countAll<number>().filterWhere('status', '=', 'pending').as('pendingCount'),
+      eb.fn.countAll<number>().filterWhere(hasChangeRequest).as('changeRequestCount'),
+    ])
+    .where((eb) => eb.or([eb('status', '=', 'pending'), hasChangeRequest]))
+    .executeTakeFirstOrThrow();
+}
+
 export function selectUsers(database: Database) {
   return database.selectFrom('users').select(userColumns);
 }
@@ -52,17 +68,33 @@ export async function lockUser(transaction: Database, id: string): Promise<UserR
   return requireFound(user, 'user', id);
 }
 
-export async function insertUser(database: Database, values: Insertable<Users>): Promise<UserRow> {
-  try {
-    return await database
-      .insertInto('users')
-      .values({ ...values, ...buildSearchColumns(values) })
-      .returning(userColumns)
-      .executeTakeFirstOrThrow();
-  } catch (error) {
-    if (!isConstraintViolation(error, 'users_email_key')) throw error;
-    throw createFieldError('email_taken', 'email', 'is already registered');
-  }
+export function createEmailTakenError(): ApiError {
+  return createFieldError('email_taken', 'email', 'is already registered');
+}
+
+function convertEmailConflict(error: unknown): never {
+  throw isConstraintViolation(error, 'users_email_key') ? createEmailTakenError() : error;
+}
+
+export async function findUserIdByEmail(
+  database: Database,
+  email: string,
+): Promise<string | undefined> {
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user?.id;
+}
+
+export function insertUser(database: Database, values: Insertable<Users>): Promise<UserRow> {
+  return database
+    .insertInto('users')
+    .values({ ...values, ...buildSearchColumns(values) })
+    .returning(userColumns)
+    .executeTakeFirstOrThrow()
+    .catch(convertEmailConflict);
 }
 
 export function updateUser(
@@ -72,7 +104,11 @@ export function updateUser(
 ): Promise<UserRow> {
   return runInTransaction({ database }, async ({ database }) => {
     const update = database.updateTable('users').where('id', '=', id);
-    const user = await update.set(values).returning(userColumns).executeTakeFirstOrThrow();
+    const user = await update
+      .set(values)
+      .returning(userColumns)
+      .executeTakeFirstOrThrow()
+      .catch(convertEmailConflict);
     if (SEARCHED_FIELDS.some((field) => values[field] !== undefined)) {
       await update.set(buildSearchColumns(user)).execute();
     }

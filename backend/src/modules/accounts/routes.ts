@@ -2,9 +2,11 @@ import { accountEndpoints } from '@reencuentro/contracts/accounts';
 
 import { implementEndpoints, type ServerModule } from '#http/routes';
 
+import { confirmEmail, requestEmailChange, requestEmailConfirmation } from './email-address';
 import { sendEmailCodeJob } from './email-codes';
 import { deleteExpiredRowsJob } from './jobs';
 import { changePassword, confirmPasswordReset, requestPasswordReset } from './passwords';
+import { sendReviewNoticeJob } from './review-notice';
 import {
   getOwnAccount,
   registerApplicant,
@@ -25,6 +27,9 @@ export const accountsModule: ServerModule = {
     updateMe: (context, { body }) => updateOwnAccount(context, body),
     resubmitApplication,
     changePassword: (context, { body }) => changePassword(context, body),
+    requestEmailConfirmation,
+    requestEmailChange: (context, { body }) => requestEmailChange(context, body),
+    confirmEmail: (context, { body }) => confirmEmail(context, body.code),
   }),
-  jobs: [sendEmailCodeJob, deleteExpiredRowsJob],
+  jobs: [sendEmailCodeJob, sendReviewNoticeJob, deleteExpiredRowsJob],
 };

@@ -10,6 +10,7 @@ import { addPhotoUrl } from '#modules/members/summary';
 
 import { authenticateUser, hashPassword } from './passwords';
 import { insertUser, lockUser, selectUsers, updateUser, type UserRow } from './queries';
+import { scheduleReviewNotice } from './review-notice';
 import { createSession } from './sessions';
 
 // A change to one of these invalidates an administrator's review in progress.
@@ -49,7 +50,9 @@ export async function registerApplicant(
       ...application,
       passwordHash,
       createdAt: context.clock.now(),
+      termsAcceptedAt: context.clock.now(),
     });
+    await scheduleReviewNotice(context);
     return createSession(context, user);
   });
 }
@@ -107,6 +110,10 @@ export function updateOwnAccount(context: ViewerContext, update: ProfileUpdate):
     const needsNewReview = REVIEWED_FIELDS.some(
       (field) => changes[field] !== undefined && changes[field] !== user[field],
     );
+    const requestsChange = (['requestedFullName', 'requestedGradYear'] as const).some(
+      (field) => changes[field] && changes[field] !== user[field],
+    );
+    if (requestsChange) await scheduleReviewNotice(context);
     const version = user.version + Number(needsNewReview);
     return addPhotoUrl(
       context,
@@ -120,6 +127,7 @@ export function resubmitApplication(context: ViewerContext): Promise<User> {
     const user = await lockUser(context.database, context.viewer.id);
     // Accepting `pending` makes a retry after a lost response succeed.
     assertStatus(user, 'rejected', 'pending');
+    if (user.status === 'rejected') await scheduleReviewNotice(context);
     return addPhotoUrl(
       context,
       await updateUser(context.database, user.id, { status: 'pending', rejectReason: null }),

@@ -1,10 +1,5 @@
+import { createLazyScreen } from '@/navigation/lazy-screen';
 import type { RouteTable } from '@/navigation/types';
-import { ChangePasswordScreen } from '@/screens/accounts/ChangePasswordScreen';
-import { EditApplicationScreen } from '@/screens/accounts/EditApplicationScreen';
-import { ForgotPasswordScreen } from '@/screens/accounts/ForgotPasswordScreen';
-import { PendingScreen } from '@/screens/accounts/PendingScreen';
-import { RegisterScreen } from '@/screens/accounts/RegisterScreen';
-import { ResetPasswordScreen } from '@/screens/accounts/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/accounts/SignInScreen';
 import { WelcomeScreen } from '@/screens/accounts/WelcomeScreen';
 
@@ -20,40 +15,56 @@ declare module '@/navigation/types' {
     Pending: undefined;
     EditApplication: undefined;
     ChangePassword: undefined;
+    ChangeEmail: undefined;
   }
 }
+
+const importScreens = () => import('@/screens/accounts');
 
 export const guestRoutes: RouteTable = {
   Welcome: { path: '/', title: 'Bienvenida', component: WelcomeScreen },
   SignIn: { path: '/sign-in', title: 'Iniciar sesión', component: SignInScreen },
-  Register: { path: '/register', title: 'Crear cuenta', component: RegisterScreen },
+  Register: {
+    path: '/register',
+    title: 'Crear cuenta',
+    component: createLazyScreen(async () => (await importScreens()).RegisterScreen),
+  },
   ForgotPassword: {
     path: '/forgot-password',
     title: 'Recuperar contraseña',
-    component: ForgotPasswordScreen,
+    component: createLazyScreen(async () => (await importScreens()).ForgotPasswordScreen),
   },
   ResetPassword: {
     path: '/reset-password',
     title: 'Contraseña nueva',
-    component: ResetPasswordScreen,
+    component: createLazyScreen(async () => (await importScreens()).ResetPasswordScreen),
   },
 };
 
 /** Open to every signed-in account, approved or not. */
 export const accountRoutes: RouteTable = {
+  ChangeEmail: {
+    path: '/account/email',
+    title: 'Cambiar correo',
+    component: createLazyScreen(async () => (await importScreens()).ChangeEmailScreen),
+  },
   ChangePassword: {
     path: '/account/password',
     title: 'Cambiar contraseña',
-    component: ChangePasswordScreen,
+    component: createLazyScreen(async () => (await importScreens()).ChangePasswordScreen),
   },
 };
 
 export const applicantRoutes: RouteTable = {
-  Pending: { path: '/pending', title: 'Tu solicitud', component: PendingScreen },
+  Pending: {
+    path: '/pending',
+    title: 'Tu solicitud',
+    component: createLazyScreen(async () => (await importScreens()).PendingScreen),
+  },
   EditApplication: {
     path: '/pending/edit',
     title: 'Editar solicitud',
-    component: EditApplicationScreen,
+    component: createLazyScreen(async () => (await importScreens()).EditApplicationScreen),
   },
   ...accountRoutes,
   ...accountDataRoutes,

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { AccessLayout } from '@/components/accounts/AccessLayout';
 import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
+import { EmailConfirmation } from '@/components/accounts/EmailConfirmation';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { LabeledValues } from '@/components/ui/LabeledValues';
@@ -37,12 +38,13 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
       }
       hasBackButton={false}
     >
-      <Row>
+      <Row canWrap>
         {isRejected ? (
           <Chip tone="danger" icon="x-circle" label="Rechazada" />
         ) : (
           <Chip tone="warning" icon="clock" label="Pendiente" />
         )}
+        {user.isEmailConfirmed && <Chip tone="positive" icon="check" label="Correo confirmado" />}
       </Row>
       {isRejected && <LabeledValues entries={{ Motivo: user.rejectReason }} />}
       <LabeledValues entries={{ Nombre: user.fullName, Promoción: user.gradYear?.toString() }} />
@@ -53,6 +55,7 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
           'N.º de alumno': user.studentId,
         }}
       />
+      {!user.isEmailConfirmed && <EmailConfirmation email={user.email} />}
       <Button
         label={isRejected ? 'Corregir y reenviar' : 'Editar mis datos'}
         variant={isRejected ? 'primary' : 'outline'}
