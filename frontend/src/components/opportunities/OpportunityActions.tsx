@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 import type { Opportunity } from '@reencuentro/contracts/opportunities';
 
+import { useModerationMenu } from '@/components/moderation/useModerationMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -20,6 +21,7 @@ export function OpportunityActions({
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { id, title, organization, city, canEdit, isExpired } = opportunity;
+  const moderation = useModerationMenu('opportunity', opportunity, goBack);
 
   async function deleteAndGoBack() {
     await deleteOpportunity(id);
@@ -61,8 +63,10 @@ export function OpportunityActions({
             },
             onPress: deleteAndGoBack,
           },
+          ...moderation.menuItems,
         ]}
       />
+      {moderation.reportSheet}
     </>
   );
 }

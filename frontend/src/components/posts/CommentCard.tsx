@@ -1,5 +1,6 @@
 import type { Comment } from '@reencuentro/contracts/posts';
 
+import { useModerationMenu } from '@/components/moderation/useModerationMenu';
 import { Card } from '@/components/ui/Card';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,7 @@ import { AuthorRow } from './AuthorRow';
 
 export function CommentCard({ comment }: { comment: Comment }) {
   const isOwnComment = useIsCurrentUser(comment.authorId);
+  const moderation = useModerationMenu('comment', comment);
   return (
     <Card role="article" gap={4}>
       <AuthorRow
@@ -24,11 +26,13 @@ export function CommentCard({ comment }: { comment: Comment }) {
             confirmation: { title: '¿Eliminar el comentario?', confirmLabel: 'Eliminar' },
             onPress: () => deleteComment(comment),
           },
+          ...moderation.menuItems,
         ]}
       />
       <Text>
         <LinkedText text={comment.text} />
       </Text>
+      {moderation.reportSheet}
     </Card>
   );
 }

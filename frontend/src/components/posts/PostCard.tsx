@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@reencuentro/contracts/posts';
 
+import { useModerationMenu } from '@/components/moderation/useModerationMenu';
 import { Card } from '@/components/ui/Card';
 import { deletePost } from '@/store/posts';
 import { useIsCurrentUser } from '@/store/session';
@@ -23,6 +24,7 @@ interface PostCardProps {
 export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
   const navigation = useNavigation();
   const isOwnPost = useIsCurrentUser(post.authorId);
+  const moderation = useModerationMenu('post', post, isDetail ? navigation.goBack : undefined);
 
   async function removePost() {
     await deletePost(post.id);
@@ -47,6 +49,7 @@ export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
             },
             onPress: removePost,
           },
+          ...moderation.menuItems,
         ]}
       />
       <PostText post={post} isTruncated={!isDetail} />
@@ -56,6 +59,7 @@ export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
         post={post}
         onCommentPress={onCommentPress ?? (() => navigation.navigate('Post', { id: post.id }))}
       />
+      {moderation.reportSheet}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { ContactCard } from '@/components/members/ContactCard';
 import { formatOtherNames } from '@/components/members/MemberCard';
 import { MutualConnectionsCard } from '@/components/members/MutualConnectionsCard';
 import { Portrait } from '@/components/members/Portrait';
+import { ProfileMenu } from '@/components/moderation/ProfileMenu';
 import { ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -66,7 +67,10 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>) {
     isPersistent: isCurrentUser,
   });
   return (
-    <Screen title={isCurrentUser ? 'Mi perfil' : 'Perfil'}>
+    <Screen
+      title={isCurrentUser ? 'Mi perfil' : 'Perfil'}
+      actions={query.data && <ProfileMenu member={query.data} />}
+    >
       <ScrollContent>
         <QueryView query={query} notFoundTitle="Este perfil ya no está disponible">
           {(profile) => (

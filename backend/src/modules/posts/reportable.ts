@@ -1,0 +1,64 @@
+import { buildPath, linkPaths } from '@reencuentro/contracts/links';
+import { sql } from 'kysely';
+
+import type { ViewerContext } from '#context';
+import { requireFound } from '#http/api-error';
+import { isContentVisible } from '#visibility/predicates';
+
+import { getPostAuthorId } from './service';
+
+export const pollLabels = sql<string[]>`array(
+  select label from poll_options where post_id = posts.id order by position
+)`;
+
+export const reportablePosts = {
+  assertVisible: getPostAuthorId,
+
+  async listForReview({ database }: ViewerContext, ids: string[]) {
+    const rows = await database
+      .selectFrom('posts')
+      .select(['id', 'authorId', 'text', pollLabels.as('details')])
+      .where('id', 'in', ids)
+      .execute();
+    return rows.map((row) => ({ ...row, targetRoute: buildPath(linkPaths.post, row) }));
+  },
+
+  setContentHidden: ({ database }: ViewerContext, id: string, hidden: boolean) =>
+    database.updateTable('posts').set({ hidden }).where('id', '=', id).executeTakeFirst(),
+};
+
+export const reportableComments = {
+  async assertVisible(context: ViewerContext, id: string) {
+    const row = await context.database
+      .selectFrom('comments')
+      .innerJoin('users as author', 'author.id', 'comments.authorId')
+      .select('postId')
+      .where('comments.id', '=', id)
+      .where(isContentVisible(context.viewer.id, 'comments', 'author'))
+      .executeTakeFirst();
+    await getPostAuthorId(context, requireFound(row, 'comment', id).postId);
+  },
+
+  async listForReview({ database }: ViewerContext, ids: string[]) {
+    const rows = await database
+      .selectFrom('comments')
+      .select(['id', 'authorId', 'text', 'postId'])
+      .where('id', 'in', ids)
+      .execute();
+    return rows.map(({ postId, ...row }) => ({
+      ...row,
+      targetRoute: buildPath(linkPaths.post, { id: postId }),
+    }));
+  },
+
+  async setContentHidden({ database }: ViewerContext, id: string, hidden: boolean) {
+    // The post is locked first, as its deletion does, because comment_count changes too.
+    await database
+      .selectFrom('posts')
+      .select('id')
+      .where('id', '=', database.selectFrom('comments').select('postId').where('id', '=', id))
+      .forNoKeyUpdate()
+      .execute();
+    return database.updateTable('comments').set({ hidden }).where('id', '=', id).executeTakeFirst();
+  },
+};
