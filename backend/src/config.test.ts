@@ -26,6 +26,7 @@ test.for([
   ['SCHOOL_TIME_ZONE', 'Santiago'],
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'localhost'],
+  ['PAGES_DIRECTORY', 'package.json'],
 ])('%s=%s is reported by name', ([name, value]) => {
   expect(() => loadConfig({ ...requiredSettings, [name]: value })).toThrow(name);
 });

@@ -55,6 +55,10 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUST_PROXY: trustProxySchema.default(false),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+  PAGES_DIRECTORY: z
+    .string()
+    .refine((path) => existsSync(`${path}/.`), 'must be an existing directory')
+    .optional(),
   APP_IDENTIFIER: z.string().default('app.reencuentro'),
   APPLE_TEAM_ID: z
     .string()

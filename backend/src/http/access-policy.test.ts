@@ -69,6 +69,7 @@ test('only the listed routes are open to callers who are not approved', async ({
     'GET /media/{key}',
     'GET /openapi.json',
     'GET /school',
+    'POST /auth/delete-account',
     'POST /auth/login',
     'POST /auth/register',
     'POST /auth/reset-confirm',

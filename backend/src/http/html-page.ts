@@ -20,6 +20,11 @@ export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Htm
   return new Html(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }
 
+/** For the output of a renderer that has escaped its own input. */
+export function trustMarkup(markup: string): Html {
+  return new Html(markup);
+}
+
 // The colours are those of the app's theme.
 const STYLES = new Html(`
 :root{color-scheme:light dark;--background:#f8f9f7;--surface:#fafafa;--input:#f2f2f2;--primary:#81ef90;
@@ -50,6 +55,11 @@ input{color:inherit;background:var(--input)}
 button{color:#000;background:var(--primary);font-weight:600;cursor:pointer}
 button:active{opacity:.6}
 :focus-visible{outline:2px solid var(--primary-text);outline-offset:1px}
+.prose h2{margin-top:12px}
+.prose li+li{margin-top:6px}
+.checkbox,nav,nav a{display:flex;align-items:center;gap:0 12px;min-height:44px}
+.checkbox input{flex:none;width:22px;min-height:22px;accent-color:var(--primary-text)}
+nav{flex-wrap:wrap;justify-content:center;column-gap:20px}
 .centered{text-align:center}
 .success,.failure{padding:14px;border-radius:14px}
 .success{color:var(--primary-text);background:var(--primary-container)}

@@ -1,3 +1,15 @@
-import type { ServerModule } from '#http/routes';
+import { accountDataEndpoints } from '@reencuentro/contracts/account-data';
 
-export const accountDataModule: ServerModule = { routes: [] };
+import { implementEndpoints, type ServerModule } from '#http/routes';
+
+import { deleteAccount } from './deletion';
+import { registerDeletionPage } from './deletion-page';
+import { exportOwnData } from './export';
+
+export const accountDataModule: ServerModule = {
+  routes: implementEndpoints(accountDataEndpoints, {
+    exportOwnData,
+    deleteAccount: (context, { body }) => deleteAccount(context, body),
+  }),
+  registerPages: registerDeletionPage,
+};

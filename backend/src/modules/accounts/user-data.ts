@@ -1,0 +1,21 @@
+import type { ViewerContext } from '#context';
+
+import { getOwnAccount } from './service';
+
+export async function exportUserData(context: ViewerContext) {
+  const { database, viewer } = context;
+  return {
+    user: await getOwnAccount(context),
+    sessions: await database
+      .selectFrom('sessions')
+      .leftJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+      .select(['createdAt', 'lastUsedAt', 'platform as pushPlatform'])
+      .where('userId', '=', viewer.id)
+      .execute(),
+    emailCodeRequests: await database
+      .selectFrom('emailCodes')
+      .select(['purpose', 'email', 'expiresAt'])
+      .where('userId', '=', viewer.id)
+      .execute(),
+  };
+}

@@ -1,0 +1,2 @@
+export { AccountScreen } from './AccountScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
