@@ -4,7 +4,7 @@ import Video from 'react-native-video';
 import { usePlaybackStore } from '@/store/playback';
 
 /** Loaded on demand. The platform's own controls provide seeking and full screen. */
-export default function VideoPlayer({ url, onError }: { url: string; onError: () => void }) {
+export function VideoPlayer({ url, onError }: { url?: string; onError: () => void }) {
   const isPaused = usePlaybackStore((state) => state.isPaused);
   return (
     <Video

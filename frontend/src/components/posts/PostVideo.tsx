@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Post } from '@reencuentro/contracts/posts';
-import { lazy, Suspense, useId, useState } from 'react';
+import { useId, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
+import type { VideoPlayer } from '@/components/media/VideoPlayer';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -15,7 +16,10 @@ import { refreshPost } from '@/store/posts';
 
 import { getCardAspectRatio } from './PostPhotos';
 
-const VideoPlayer = lazy(() => import('@/components/media/VideoPlayer'));
+interface Playback {
+  Player: typeof VideoPlayer;
+  url: string | undefined;
+}
 
 const useStyles = createStyles((colors) => ({
   frame: {
@@ -49,21 +53,22 @@ export function PostVideo({
   const playerId = useId();
   const isFocused = useIsFocused();
   const isActive = usePlaybackStore((state) => state.playerId === playerId);
-  const [playbackUrl, setPlaybackUrl] = useState<string>();
+  const [playback, setPlayback] = useState<Playback>();
   const [isUnsupported, setIsUnsupported] = useState(false);
 
   // Leaving the screen ends playback.
-  if (!isFocused && playbackUrl) setPlaybackUrl(undefined);
+  if (!isFocused && playback) setPlayback(undefined);
 
-  const [startPlayback] = useAction(async () => {
+  const [startPlayback, isStarting] = useAction(async () => {
     setIsUnsupported(false);
-    // The cached URL may have expired.
-    setPlaybackUrl((await refreshPost(id)).media[0]?.url);
+    // The cached URL may have expired. Under Suspense, React would miss an early `error` event.
+    const [{ VideoPlayer: Player }, { media }] = await Promise.all([import('@/components/media/VideoPlayer'), refreshPost(id)]);
+    setPlayback({ Player, url: media[0]?.url });
     usePlaybackStore.setState({ playerId, postId: id, isPaused: false });
   });
 
   const [handlePlaybackError] = useAction(async () => {
-    setPlaybackUrl(undefined);
+    setPlayback(undefined);
     // Rejects, with the right message, if the network or a deletion is the cause instead of the codec.
     await refreshPost(id);
     setIsUnsupported(true);
@@ -73,10 +78,8 @@ export function PostVideo({
   return (
     <>
       <View style={[styles.frame, { aspectRatio: getCardAspectRatio(video) }]}>
-        {isActive && playbackUrl ? (
-          <Suspense fallback={<ActivityIndicator aria-label="Cargando" color="white" />}>
-            <VideoPlayer url={playbackUrl} onError={handlePlaybackError} />
-          </Suspense>
+        {isActive && playback ? (
+<playback.Player url={playback.url} onError={handlePlaybackError} />
         ) : (
           <Touchable
             aria-label="Reproducir video"
@@ -92,7 +95,7 @@ export function PostVideo({
               />
             )}
             <View style={styles.playIcon}>
-              <Icon name="triangle-right" size={48} color="onPrimary" />
+              {isStarting ? <ActivityIndicator aria-hidden color="black" /> : <Icon name="triangle-right" size={48} color="onPrimary" />}
             </View>
           </Touchable>
         )}
