@@ -80,9 +80,13 @@ test('one video plays at a time and pauses off screen', async ({ server, openApp
   await expect.poll(() => readVideoProperty(page, 'paused')).toBe(true);
 });
 
-test('a video whose codec the browser lacks gets a message', async ({ server, openApp, expectedConsoleErrors }) => {
- // react-native-video leaves the rejection of play() unhandled.
- expectedConsoleErrors.push(/no supported source/);
+test('a video whose codec the browser lacks gets a message', async ({
+  server,
+  openApp,
+  expectedConsoleErrors,
+}) => {
+  // react-native-video leaves the rejection of play() unhandled.
+  expectedConsoleErrors.push(/no supported source/);
   const { member, addPost, path } = await createCommunity(server);
   await addPost('hevc.mp4');
   const page = await openApp(member, path);

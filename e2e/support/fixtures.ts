@@ -56,7 +56,9 @@ export const test = baseTest.extend<Fixtures>({
           message.type() === 'error' &&
           consoleErrors.push(`${message.text()} ${message.location().url}`),
       );
-      context.on('weberror', (webError) => consoleErrors.push(`${webError.error().message} ${webError.error().stack}`));
+      context.on('weberror', (webError) =>
+        consoleErrors.push(`${webError.error().message} ${webError.error().stack}`),
+      );
       context.on('request', (request) => {
         const url = request.url();
         if (url.startsWith('http') && !url.startsWith(server.url)) externalUrls.push(url);

@@ -62,7 +62,10 @@ export function PostVideo({
   const [startPlayback, isStarting] = useAction(async () => {
     setIsUnsupported(false);
     // The cached URL may have expired. Under Suspense, React would miss an early `error` event.
-    const [{ VideoPlayer: Player }, { media }] = await Promise.all([import('@/components/media/VideoPlayer'), refreshPost(id)]);
+    const [{ VideoPlayer: Player }, { media }] = await Promise.all([
+      import('@/components/media/VideoPlayer'),
+      refreshPost(id),
+    ]);
     setPlayback({ Player, url: media[0]?.url });
     usePlaybackStore.setState({ playerId, postId: id, isPaused: false });
   });
@@ -79,7 +82,7 @@ export function PostVideo({
     <>
       <View style={[styles.frame, { aspectRatio: getCardAspectRatio(video) }]}>
         {isActive && playback ? (
-<playback.Player url={playback.url} onError={handlePlaybackError} />
+          <playback.Player url={playback.url} onError={handlePlaybackError} />
         ) : (
           <Touchable
             aria-label="Reproducir video"
@@ -95,7 +98,11 @@ export function PostVideo({
               />
             )}
             <View style={styles.playIcon}>
-              {isStarting ? <ActivityIndicator aria-hidden color="black" /> : <Icon name="triangle-right" size={48} color="onPrimary" />}
+              {isStarting ? (
+                <ActivityIndicator aria-hidden color="black" />
+              ) : (
+                <Icon name="triangle-right" size={48} color="onPrimary" />
+              )}
             </View>
           </Touchable>
         )}
