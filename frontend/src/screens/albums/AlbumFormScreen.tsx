@@ -4,7 +4,7 @@ import { type Album, albumDetailsSchema, albumEndpoints } from '@reencuentro/con
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getYearOptions } from '@/constants/options';

@@ -15,7 +15,7 @@ import {
   opportunityTypes,
   parseOpportunityType,
 } from '@/components/opportunities/opportunity-types';
-import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useApiForm } from '@/hooks/useApiForm';

@@ -10,7 +10,7 @@ import { RequestError } from '@/api/request-error';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { formatGroup } from '@/components/tournaments/labels';
 import { GuestsField, MembersField } from '@/components/tournaments/RosterFields';
 import { Card } from '@/components/ui/Card';

@@ -10,7 +10,7 @@ import type { FieldProps } from '@/components/form/Field';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/tournaments/EntityFormScreen';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { convertToOptions, tournamentStatusLabels } from '@/components/tournaments/labels';
 import { useTeamOptions } from '@/components/tournaments/useStandings';
 import { Card } from '@/components/ui/Card';
