@@ -2,6 +2,7 @@ import type { DataExport } from '@reencuentro/contracts/account-data';
 
 import type { ViewerContext } from '#context';
 import * as accounts from '#modules/accounts/user-data';
+import * as auditLog from '#modules/audit-log/user-data';
 import * as connections from '#modules/connections/user-data';
 import * as events from '#modules/events/user-data';
 import * as media from '#modules/media/user-data';
@@ -9,6 +10,7 @@ import * as moderation from '#modules/moderation/user-data';
 import * as notifications from '#modules/notifications/user-data';
 import * as opportunities from '#modules/opportunities/user-data';
 import * as posts from '#modules/posts/user-data';
+import * as studentRecords from '#modules/student-records/user-data';
 import * as tournaments from '#modules/tournaments/user-data';
 
 const domains = [
@@ -20,6 +22,8 @@ const domains = [
   opportunities,
   moderation,
   notifications,
+  studentRecords,
+  auditLog,
 ];
 
 export async function exportOwnData(context: ViewerContext): Promise<DataExport> {

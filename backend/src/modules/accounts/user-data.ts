@@ -4,8 +4,13 @@ import { getOwnAccount } from './service';
 
 export async function exportUserData(context: ViewerContext) {
   const { database, viewer } = context;
+  const acceptance = await database
+    .selectFrom('users')
+    .select('termsAcceptedAt')
+    .where('id', '=', viewer.id)
+    .executeTakeFirst();
   return {
-    user: await getOwnAccount(context),
+    user: { ...(await getOwnAccount(context)), ...acceptance },
     sessions: await database
       .selectFrom('sessions')
       .leftJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')

@@ -2,6 +2,7 @@ import { captionSchema, MAX_CAPTION_LENGTH, type Photo } from '@reencuentro/cont
 import { useState } from 'react';
 
 import { TextField } from '@/components/form/TextField';
+import { useModerationMenu } from '@/components/moderation/useModerationMenu';
 import { Dialog } from '@/components/ui/Dialog';
 import { type MenuItem, OverflowMenu } from '@/components/ui/OverflowMenu';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -38,6 +39,7 @@ function CaptionDialog({ photo, onClose }: { photo: Photo; onClose: () => void }
 export function PhotoMenu({ photo }: { photo: Photo }) {
   const isAdmin = useIsAdmin();
   const [isEditingCaption, setIsEditingCaption] = useState(false);
+  const moderation = useModerationMenu('photo', photo);
 
   async function selectAsCover() {
     await updateAlbum(photo.albumId, { coverKey: photo.key });
@@ -62,7 +64,11 @@ export function PhotoMenu({ photo }: { photo: Photo }) {
 
   return (
     <>
-      <OverflowMenu label="Opciones de la foto" items={isAdmin ? adminItems : []} />
+      <OverflowMenu
+        label="Opciones de la foto"
+        items={[...(isAdmin ? adminItems : []), ...moderation.menuItems]}
+      />
+      {moderation.reportSheet}
       {isEditingCaption && (
         <CaptionDialog photo={photo} onClose={() => setIsEditingCaption(false)} />
       )}

@@ -13,7 +13,9 @@ import { invalidateQueries } from '@/store/cache';
 import { usePlaybackStore } from '@/store/playback';
 import { showToast } from '@/utils/toast';
 
-const VideoPlayer = lazy(() => import('@/components/media/VideoPlayer'));
+const VideoPlayer = lazy(async () => ({
+  default: (await import('@/components/media/VideoPlayer')).VideoPlayer,
+}));
 
 const useStyles = createStyles((colors) => ({
   frame: {

@@ -23,6 +23,12 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       <ScrollContent>
         <Card title="Acceso" gap={0}>
           <MenuRow
+            icon="mail"
+            label="Cambiar correo"
+            description={user.email}
+            onPress={() => navigation.navigate('ChangeEmail')}
+          />
+          <MenuRow
             icon="key"
             label="Cambiar contraseña"
             onPress={() => navigation.navigate('ChangePassword')}
