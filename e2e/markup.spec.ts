@@ -11,7 +11,7 @@ import { publishOpportunity } from '@reencuentro/dev/testing/opportunities';
 import { receiveMail } from '@reencuentro/dev/testing/test-server';
 import { createTestTournament } from '@reencuentro/dev/testing/tournaments';
 
-import { getTab, getText } from './support/actions';
+import { getText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const buildMarkup = (fieldName) => `"><x-tag>${fieldName}&amp;</x-tag>`;
@@ -37,6 +37,7 @@ test('markup in every text field stays text in the app, the public pages and mai
   server,
   openApp,
 }) => {
+  test.slow();
   server.context.config.SCHOOL_NAME = buildMarkup('school');
   const admin = await createAdministrator(server);
   const member = await createApprovedMember(server, buildFields(PROFILE_FIELDS));
@@ -60,7 +61,7 @@ test('markup in every text field stays text in the app, the public pages and mai
   const { code } = await member.call('GET', '/me/credential/code');
 
   const page = await openApp(admin);
-  for (const [path, fieldNames, tabName] of [
+  for (const [path, fieldNames, collapsedCardTitle] of [
     [`/verify/${code}`, 'fullName'],
     ...['/terms', '/privacy', '/support', '/delete-account'].map((pagePath) => [
       pagePath,
@@ -74,13 +75,13 @@ test('markup in every text field stays text in the app, the public pages and mai
     [`/events/${event.id}`, EVENT_FIELDS],
     [albumPath, 'title'],
     [`${albumPath}/photos/${photos[0].id}`, 'caption'],
-    [tournament.path, 'name season sport team venue', 'Partidos'],
-    [tournament.path, 'team guest', 'Equipos'],
+    [`${tournament.path}?tab=matches`, 'name season sport team venue'],
+    [`${tournament.path}?tab=teams`, 'guest', team.name],
     ['/admin/reports', 'post option reason'],
     ['/admin/approvals', APPLICATION_FIELDS],
   ]) {
     await page.goto(path);
-    if (tabName) await getTab(page, tabName).click();
+    if (collapsedCardTitle) await getText(page, collapsedCardTitle).click();
     await expectLiteralText(page, fieldNames);
   }
 

@@ -53,6 +53,7 @@ input,button{width:100%;min-height:48px;padding:0 18px;border:0;border-radius:24
 input{color:inherit;background:var(--input)}
 ::placeholder{color:var(--secondary-text)}
 button{color:#000;background:var(--primary);font-weight:600;cursor:pointer}
+button.failure{border-radius:24px}
 button:active{opacity:.6}
 :focus-visible{outline:2px solid var(--primary-text);outline-offset:1px}
 .prose h2{margin-top:12px}
