@@ -3,7 +3,7 @@ import {
   createApplicant,
   createApprovedMember,
 } from '@reencuentro/dev/testing/accounts';
-import { receiveMail } from '@reencuentro/dev/testing/test-server';
+import { receiveEmailCode, receiveMail } from '@reencuentro/dev/testing/test-server';
 
 import {
   confirmDialog,
@@ -69,6 +69,27 @@ test('a rejected applicant sees the reason, edits the data and resubmits', async
   await getButton(page, 'Enviar de nuevo').click();
   await expect(getText(page, 'Solicitud en revisión')).toBeVisible();
   expect(await applicant.call('GET', '/me')).toMatchObject({ status: 'pending', gradYear: 2006 });
+});
+
+test('an applicant corrects a mistyped address and confirms it by code', async ({
+  server,
+  openApp,
+}) => {
+  const applicant = await createApplicant(server, { email: 'ana@exmaple.example' });
+  const page = await openApp(applicant);
+  await getButton(page, 'Enviarme un código').click();
+  await expect(getText(page, 'Lo enviamos a ana@exmaple.example')).toBeVisible();
+  await getButton(page, 'Corregir mi correo').click();
+  await getField(page, 'Correo nuevo').fill('ana@example.com');
+  await getField(page, 'Contraseña actual').fill(applicant.password);
+  await getButton(page, 'Enviar código').click();
+  await getField(page, 'Código de 6 dígitos').fill(
+    await receiveEmailCode(server, 'ana@example.com'),
+  );
+  await getButton(page, 'Confirmar correo').click();
+
+  await expect(getText(page, 'Correo confirmado')).toBeVisible();
+  await expect(getText(page, 'ana@example.com')).toBeVisible();
 });
 
 test('a shared link opens its post after sign-in and survives a reload', async ({

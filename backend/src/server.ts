@@ -11,6 +11,7 @@ import { handleError } from '#http/error-handler';
 import { registerOpenApi } from '#http/openapi';
 import { RateLimiter } from '#http/rate-limits';
 import { registerSecurityHeaders, registerWebApp } from '#http/web-app';
+import { auditRoute } from '#modules/audit-log/recording';
 import { serverModules } from '#modules/index';
 import { StartupError } from '#startup';
 
@@ -58,7 +59,7 @@ async function createApp(context: AppContext, { webDirectory, corsOrigins }: Ser
   }
   await registerOpenApi(app, config.PUBLIC_URL);
 
-  const routes = serverModules.flatMap((serverModule) => serverModule.routes);
+  const routes = serverModules.flatMap((serverModule) => serverModule.routes).map(auditRoute);
   app.register(async (api) => registerApi(api, context, routes), { prefix: serverPaths.api });
   app.register(async (site) => {
     await registerSecurityHeaders(site);

@@ -8,6 +8,11 @@ test('check 1: registering on an empty database leads to Pending', async ({ serv
   await expect(getText(page, 'Solicitud en revisión')).toBeVisible();
   await expect(page).toHaveURL('/pending');
   expect(
-    await server.database.selectFrom('users').select(['status', 'country', 'gradYear']).execute(),
-  ).toEqual([{ status: 'pending', country: 'PE', gradYear: 1998 }]);
+    await server.database
+      .selectFrom('users')
+      .select(['status', 'country', 'gradYear', 'termsAcceptedAt'])
+      .execute(),
+  ).toEqual([
+    { status: 'pending', country: 'PE', gradYear: 1998, termsAcceptedAt: expect.any(String) },
+  ]);
 });

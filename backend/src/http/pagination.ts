@@ -14,6 +14,8 @@ import { createPlaceholder, type Placeholders, prepareQuery } from '#adapters/da
 
 import { createFieldError } from './api-error';
 
+const ITERATION_BATCH_SIZE = 1000;
+
 const cursorValueSchemas = {
   timestamptz: instantSchema,
   date: dateSchema,
@@ -38,6 +40,17 @@ export function createChronologicalKeyset(
     direction,
     columns: [
       { column: `${table}.createdAt`, field: 'createdAt', type: 'timestamptz' },
+      { column: `${table}.id`, field: 'id', type: 'uuid' },
+    ],
+  };
+}
+
+/** By `sortName`, then `id`. */
+export function createAlphabeticalKeyset(table: string): Keyset<'sortName' | 'id'> {
+  return {
+    direction: 'asc',
+    columns: [
+      { column: `${table}.sortName`, field: 'sortName', type: 'text' },
       { column: `${table}.id`, field: 'id', type: 'uuid' },
     ],
   };
@@ -91,6 +104,24 @@ export async function fetchPage<
 ): Promise<Page<Row>> {
   const cursorValues = cursor ? decodeCursor(keyset, cursor) : undefined;
   return createPage(keyset, (await applyKeyset(query, keyset, cursorValues).execute()) as Row[]);
+}
+
+/** Every row of `query`, read in batches, so that a long export holds no connection and little memory. */
+export async function* iterateRows<
+  Tables,
+  Table extends keyof Tables,
+  Field extends string,
+  Row extends Record<Field, unknown>,
+>(query: SelectQueryBuilder<Tables, Table, Row>, keyset: Keyset<Field>): AsyncGenerator<Row> {
+  let lastRow: Row | undefined;
+  do {
+    const cursorValues = lastRow && keyset.columns.map(({ field }) => lastRow?.[field]);
+    const rows = (await applyKeyset(query, keyset, cursorValues)
+      .limit(ITERATION_BATCH_SIZE)
+      .execute()) as Row[];
+    yield* rows;
+    lastRow = rows[ITERATION_BATCH_SIZE - 1];
+  } while (lastRow);
 }
 
 export type LimitToPage = <Tables, Table extends keyof Tables, Row>(

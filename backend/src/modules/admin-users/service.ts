@@ -1,38 +1,21 @@
-import type { Page } from '@reencuentro/contracts/common';
+import type { BulkApproval, BulkApprovalResult } from '@reencuentro/contracts/admin-users';
 import { linkPaths } from '@reencuentro/contracts/links';
-import type { User, UserStatus } from '@reencuentro/contracts/users';
+import type { UserRole } from '@reencuentro/contracts/users';
 
 import type { Database } from '#adapters/database/connection';
 import { acquireTransactionLock } from '#adapters/database/locks';
-import { type AppContext, runInTransaction, type ViewerContext } from '#context';
+import { type AppContext, runInTransaction } from '#context';
 import { ApiError } from '#http/api-error';
-import { createChronologicalKeyset, fetchPage, mapPage } from '#http/pagination';
-import { lockUser, selectUsers, updateUser, type UserRow } from '#modules/accounts/queries';
+import { lockUser, updateUser, type UserRow } from '#modules/accounts/queries';
 import { assertStatus } from '#modules/accounts/service';
 import { deleteSessions } from '#modules/accounts/sessions';
-import { addPhotoUrl } from '#modules/members/summary';
 import { notifyAccountOwner } from '#modules/notifications/delivery';
+import { claimMatchedRecord } from '#modules/student-records/matches';
 
-const oldestFirst = createChronologicalKeyset('users', 'asc');
-
-export async function listUsers(
-  context: ViewerContext,
-  { status, cursor }: { status?: UserStatus; cursor?: string },
-): Promise<Page<User>> {
-  let query = selectUsers(context.database);
-  if (status) query = query.where('status', '=', status);
-  return mapPage(await fetchPage(query, oldestFirst, cursor), (user) => addPhotoUrl(context, user));
-}
-
-export function countApplicants({ database }: AppContext): Promise<{ pendingCount: number }> {
-  return database
-    .selectFrom('users')
-    .select((eb) => eb.fn.countAll<number>().as('pendingCount'))
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-}
-
-async function allocateMemberNumber(transaction: Database, gradYear: number): Promise<string> {
+export async function allocateMemberNumber(
+  transaction: Database,
+  gradYear: number,
+): Promise<string> {
   const { lastValue } = await transaction
     .updateTable('memberNumberCounter')
     .set((eb) => ({ lastValue: eb('lastValue', '+', 1) }))
@@ -56,6 +39,15 @@ export async function assertNotLastAdmin(transaction: Database, user: UserRow): 
   if (!otherAdmin) throw new ApiError('last_admin', `user ${user.id} is the last administrator`);
 }
 
+export function assertVersion(user: UserRow, expectedVersion: number | undefined): void {
+  if (expectedVersion !== undefined && expectedVersion !== user.version) {
+    throw new ApiError(
+      'version_conflict',
+      `expectedVersion is ${expectedVersion}, but version is ${user.version}`,
+    );
+  }
+}
+
 export function approveApplicant(
   context: AppContext,
   id: string,
@@ -64,12 +56,8 @@ export function approveApplicant(
   return runInTransaction(context, async (context) => {
     const user = await lockUser(context.database, id);
     assertStatus(user, 'pending', 'rejected');
-    if (expectedVersion !== undefined && expectedVersion !== user.version) {
-      throw new ApiError(
-        'version_conflict',
-        `expectedVersion is ${expectedVersion}, but version is ${user.version}`,
-      );
-    }
+    assertVersion(user, expectedVersion);
+    await claimMatchedRecord(context.database, id);
     const memberNumber =
       user.gradYear === null ? null : await allocateMemberNumber(context.database, user.gradYear);
     await notifyAccountOwner(context, id, {
@@ -83,6 +71,27 @@ export function approveApplicant(
       memberNumber,
     });
   });
+}
+
+/** Each approval is its own transaction, so that one edited application does not hold up the rest. */
+export async function approveApplicants(
+  context: AppContext,
+  { applicants }: BulkApproval,
+): Promise<BulkApprovalResult> {
+  const result: BulkApprovalResult = { approvedIds: [], failures: [] };
+  let firstError: ApiError | undefined;
+  for (const { id, expectedVersion } of applicants) {
+    try {
+      await approveApplicant(context, id, expectedVersion);
+      result.approvedIds.push(id);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      firstError ??= error;
+      result.failures.push({ id, code: error.code });
+    }
+  }
+  if (firstError && result.approvedIds.length === 0) throw firstError;
+  return result;
 }
 
 export function rejectApplicant(context: AppContext, id: string, reason: string): Promise<UserRow> {
@@ -122,5 +131,23 @@ export function reinstateMember(context: AppContext, id: string): Promise<UserRo
       targetRoute: linkPaths.wall,
     });
     return updateUser(context.database, id, { status: 'approved', suspendReason: null });
+  });
+}
+
+export function setUserRole(context: AppContext, id: string, role: UserRole): Promise<UserRow> {
+  return runInTransaction(context, async (context) => {
+    const user = await lockUser(context.database, id);
+    if (user.role === role) return user;
+    if (role === 'admin') assertStatus(user, 'approved');
+    await assertNotLastAdmin(context.database, user);
+    await notifyAccountOwner(context, id, {
+      title: 'Cambiaron tus permisos',
+      body:
+        role === 'admin'
+          ? 'Ahora puedes administrar la comunidad desde la pestaña Más.'
+          : 'Tu cuenta ya no tiene permisos de administración.',
+      targetRoute: linkPaths.wall,
+    });
+    return updateUser(context.database, id, { role });
   });
 }

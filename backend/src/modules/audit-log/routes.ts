@@ -1,3 +1,11 @@
-import type { ServerModule } from '#http/routes';
+import { auditLogEndpoints } from '@reencuentro/contracts/audit-log';
 
-export const auditLogModule: ServerModule = { routes: [] };
+import { implementEndpoints, type ServerModule } from '#http/routes';
+
+import { listAuditEntries } from './queries';
+
+export const auditLogModule: ServerModule = {
+  routes: implementEndpoints(auditLogEndpoints, {
+    listAuditEntries: (context, { query }) => listAuditEntries(context, query),
+  }),
+};

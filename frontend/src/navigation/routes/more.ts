@@ -2,6 +2,8 @@ import { createLazyScreen } from '@/navigation/lazy-screen';
 import type { RouteTable, TabDefinition } from '@/navigation/types';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
+import { importAdminScreens } from './admin-users';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     Admin: undefined;
@@ -21,8 +23,6 @@ export const moreRoutes: RouteTable = {
     path: '/admin',
     title: 'Administración',
     isAdminOnly: true,
-    component: createLazyScreen(
-      async () => (await import('@/screens/more/AdminScreen')).AdminScreen,
-    ),
+    component: createLazyScreen(async () => (await importAdminScreens()).AdminScreen),
   },
 };

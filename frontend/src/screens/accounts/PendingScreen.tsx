@@ -63,9 +63,9 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
       />
       <Column>
         <MenuRow
-          icon="key"
-          label="Cambiar contraseña"
-          onPress={() => navigation.navigate('ChangePassword')}
+          icon="lock"
+          label="Privacidad y cuenta"
+          onPress={() => navigation.navigate('Account')}
         />
         <MenuRow icon="sign-out" label="Cerrar sesión" isDestructive onPress={confirmSignOut} />
       </Column>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { adminUserEndpoints } from '@reencuentro/contracts/admin-users';
 import { useState } from 'react';
 
 import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
@@ -7,13 +6,13 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { MemberHeadline } from '@/components/members/MemberHeadline';
+import { useWaitingWork } from '@/components/more/useWaitingWork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectSheet } from '@/components/ui/SelectSheet';
 import { Row } from '@/components/ui/Stack';
-import { useQuery } from '@/hooks/useQuery';
 import { useCurrentUser, useIsAdmin } from '@/store/session';
 import { type Appearance, useSettingsStore } from '@/store/settings';
 
@@ -29,7 +28,7 @@ export function MoreScreen() {
   const isAdmin = useIsAdmin();
   const appearance = useSettingsStore((state) => state.appearance);
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
-  const applicantCount = useQuery(adminUserEndpoints.countApplicants, {}, { isEnabled: isAdmin });
+  const waitingWork = useWaitingWork();
 
   return (
     <Screen>
@@ -64,7 +63,7 @@ export function MoreScreen() {
             <MenuRow
               icon="shield-check"
               label="Administración"
-              badgeCount={applicantCount.data?.pendingCount}
+              badgeCount={waitingWork.totalCount}
               onPress={() => navigation.navigate('Admin')}
             />
           )}
@@ -82,9 +81,9 @@ export function MoreScreen() {
             onPress={() => setIsChoosingAppearance(true)}
           />
           <MenuRow
-            icon="key"
-            label="Cambiar contraseña"
-            onPress={() => navigation.navigate('ChangePassword')}
+            icon="lock"
+            label="Privacidad y cuenta"
+            onPress={() => navigation.navigate('Account')}
           />
           <MenuRow icon="sign-out" label="Cerrar sesión" isDestructive onPress={confirmSignOut} />
         </Card>
