@@ -37,7 +37,6 @@ test('markup in every text field stays text in the app, the public pages and mai
   server,
   openApp,
 }) => {
-  test.slow();
   server.context.config.SCHOOL_NAME = buildMarkup('school');
   const admin = await createAdministrator(server);
   const member = await createApprovedMember(server, buildFields(PROFILE_FIELDS));
