@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from './database/connection';
+import type { Job } from './job-queue';
 
 export const HEARTBEAT_INTERVAL_MS = 5000;
 const heartbeatCutoff = sql<string>`now() - interval '30 seconds'`;
@@ -22,3 +23,14 @@ export async function unlockAbandonedJobs(database: Database): Promise<void> {
     where locked_at < ${heartbeatCutoff} and locked_by not in (select worker_id from job_heartbeats)
     having count(*) > 0`.execute(database);
 }
+
+/** A job that has used up its attempts never runs again, and its payload may name a member. */
+export const deleteExhaustedJobsJob: Job = {
+  name: 'delete_exhausted_jobs',
+  schedule: '53 4 * * *',
+  async run({ database }) {
+    await sql`select graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where attempts >= max_attempts)
+    )`.execute(database);
+  },
+};

@@ -16,7 +16,12 @@ import type { AppContext } from '#context';
 
 import { createDatabase, createPool } from './database/connection';
 import type { Job } from './job-queue';
-import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './job-recovery';
+import {
+  deleteExhaustedJobsJob,
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeat,
+  unlockAbandonedJobs,
+} from './job-recovery';
 
 const CONCURRENT_JOB_COUNT = 3;
 
@@ -36,8 +41,9 @@ export function migrateJobQueue(pgPool: Pool, logger: Logger): Promise<void> {
 /** Runs `jobs`, through database outages too, until the returned function is called. */
 export async function startJobWorker(
   context: AppContext,
-  jobs: Job<unknown>[],
+  moduleJobs: Job<unknown>[],
 ): Promise<() => Promise<void>> {
+  const jobs: Job<unknown>[] = [...moduleJobs, deleteExhaustedJobsJob];
   const { config, logger } = context;
   // One more connection than jobs, for LISTEN.
   const pgPool = createPool(config.DATABASE_URL, logger, CONCURRENT_JOB_COUNT + 1);

@@ -1,8 +1,11 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 
-/** HMAC-SHA-256 of `parts`. The first part names the purpose, so signatures are not interchangeable. */
+/**
+ * A MAC of `parts`, the first of which names the purpose. SHA-3 admits no length extension, so a
+ * secret prefix suffices; an HMAC object for each URL of a feed page costs four times as much.
+ */
 export function computeSignature(secret: string, ...parts: (string | number)[]): string {
-  return createHmac('sha256', secret).update(parts.join('\n')).digest('base64url');
+  return hash('sha3-256', `${secret}\n${parts.join('\n')}`, 'base64url');
 }
 
 export function areSignaturesEqual(expected: string, actual: string): boolean {

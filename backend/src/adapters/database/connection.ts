@@ -14,9 +14,15 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** Statement names by SQL text; only these texts are sent as named prepared statements. */
 export const statementNames = new Map<string, string>();
 
+/** `2027-01-07 23:36:43.12+00` gives `2027-01-07T23:36:43.120Z`; every session is in UTC. */
+function formatInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows use the API's formats: ISO 8601 instants, YYYY-MM-DD dates and numeric counts.
 const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, formatInstant);
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 

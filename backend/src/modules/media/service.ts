@@ -29,7 +29,7 @@ export function selectMedia(keyColumn: string): RawBuilder<MediaRow | null> {
 
 /** Completes a media row with a `url` signed for the viewer. */
 export function addMediaUrl(context: SigningContext, row: MediaRow): Media {
-  return { ...row, url: signMediaUrl(context, row.key) };
+  return { url: signMediaUrl(context, row.key), ...row };
 }
 
 interface Attachment {

@@ -4,13 +4,15 @@ import type { Media } from '@reencuentro/contracts/media';
 import { fileTypeFromFile } from 'file-type';
 import limitConcurrency from 'p-limit';
 
+import { enqueueJob } from '#adapters/job-queue';
 import type { ViewerContext } from '#context';
 import { ApiError, requireFound } from '#http/api-error';
 import { createResource } from '#http/idempotency';
 import type { Upload } from '#http/uploads';
 
+import { deleteMediaFilesJob } from './jobs';
 import type { ProcessedMedia } from './processed-media';
-import { addMediaUrl, mediaColumns } from './service';
+import { addMediaUrl, mediaColumns, type MediaRow } from './service';
 import { getObjectName, throwStorageError } from './storage';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/heic', 'image/heif'];
@@ -48,7 +50,7 @@ export async function storeUpload(context: ViewerContext, upload: Upload): Promi
     .values({ key: newKey, ownerId: viewer.id, createdAt: clock.now(), ...properties })
     .execute();
 
-  let key: string | undefined;
+  let row: MediaRow | undefined;
   try {
     for (const { size, filePath } of files) {
       await mediaStorage
@@ -56,7 +58,7 @@ export async function storeUpload(context: ViewerContext, upload: Upload): Promi
         .catch(throwStorageError);
     }
     const byteCounts = Object.fromEntries(files.map(({ size, byteCount }) => [size, byteCount]));
-    key = await createResource(
+    const key = await createResource(
       context,
       (context) =>
         context.database
@@ -66,14 +68,18 @@ export async function storeUpload(context: ViewerContext, upload: Upload): Promi
           .execute(),
       newKey,
     );
+    row = await database
+      .selectFrom('media')
+      .select(mediaColumns)
+      .where('key', '=', key)
+      .executeTakeFirst();
   } finally {
-    // Storage failed, or an earlier request with the same Idempotency-Key has stored the file.
-    if (key !== newKey) await database.deleteFrom('media').where('key', '=', newKey).execute();
+    // Storage failed, an earlier request had the same Idempotency-Key, or the account was deleted,
+    // in which case the row's own clean-up may have run before the files were written.
+    if (row?.key !== newKey) {
+      await database.deleteFrom('media').where('key', '=', newKey).execute();
+      await enqueueJob(context, deleteMediaFilesJob, { key: newKey });
+    }
   }
-  const row = await database
-    .selectFrom('media')
-    .select(mediaColumns)
-    .where('key', '=', key)
-    .executeTakeFirst();
-  return addMediaUrl(context, requireFound(row, 'media', key));
+  return addMediaUrl(context, requireFound(row, 'media', newKey));
 }

@@ -20,7 +20,7 @@ export function addPhotoUrl<Row extends { photoKey: string | null }>(
   context: SigningContext,
   row: Row,
 ): Row & { photoUrl: string | null } {
-  return { ...row, photoUrl: row.photoKey && signMediaUrl(context, row.photoKey) };
+  return { photoUrl: row.photoKey && signMediaUrl(context, row.photoKey), ...row };
 }
 
 export function addAuthorPhotoUrl<Row extends { author: MemberSummaryRow }>(

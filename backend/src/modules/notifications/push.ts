@@ -5,7 +5,7 @@ import type { Database } from '#adapters/database/connection';
 import { enqueueJob, type Job } from '#adapters/job-queue';
 import { MAX_TOKENS_PER_PUSH } from '#adapters/push-sender';
 import { runInTransaction, type ViewerContext } from '#context';
-import { isNotHidden } from '#visibility/predicates';
+import { isMemberVisible, isNotHidden } from '#visibility/predicates';
 
 /** Takes the token from any other session, so that a shared phone gets only its current user's pushes. */
 export function savePushToken(
@@ -24,29 +24,33 @@ export function savePushToken(
 
 /** The devices that should get the notification now. */
 function selectDevices(database: Database, notificationId: string) {
-  return database
-    .selectFrom('notifications')
-    .innerJoin(
-      'notificationRecipients as recipient',
-      'recipient.notificationId',
-      'notifications.id',
-    )
-    .innerJoin('users', 'users.id', 'recipient.userId')
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-    .leftJoin('mutedCategories as muted', (join) =>
-      join
-        .onRef('muted.userId', '=', 'users.id')
-        .onRef('muted.category', '=', 'notifications.category'),
-    )
-    .select('pushTokens.sessionId')
-    .where('notifications.id', '=', notificationId)
-    .where(isNotHidden('notifications'))
-    .where('recipient.readAt', 'is', null)
-    .where('muted.userId', 'is', null)
-    .where((eb) =>
-      eb('users.status', '=', 'approved').or('notifications.category', '=', 'account'),
-    );
+  return (
+    database
+      .selectFrom('notifications')
+      .leftJoin('users as actor', 'actor.id', 'notifications.actorId')
+      .crossJoin('users')
+      .innerJoin('sessions', 'sessions.userId', 'users.id')
+      .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+      .leftJoin('mutedCategories as muted', (join) =>
+        join
+          .onRef('muted.userId', '=', 'users.id')
+          .onRef('muted.category', '=', 'notifications.category'),
+      )
+      .select('pushTokens.sessionId')
+      .where('notifications.id', '=', notificationId)
+      .where(isNotHidden('notifications'))
+      .where((eb) =>
+        eb.or([eb('actor.id', 'is', null), isMemberVisible(eb.ref('users.id'), 'actor')]),
+      )
+      // Not a join: a new notification has no statistics, and each batch would walk all its recipients.
+      .where(
+        sql<boolean>`(select read_at is null from notification_recipients where notification_id = notifications.id and user_id = users.id)`,
+      )
+      .where('muted.userId', 'is', null)
+      .where((eb) =>
+        eb('users.status', '=', 'approved').or('notifications.category', '=', 'account'),
+      )
+  );
 }
 
 export const sendPushBatchJob: Job<{ notificationId: string; sessionIds: string[] }> = {
@@ -62,12 +66,6 @@ export const sendPushBatchJob: Job<{ notificationId: string; sessionIds: string[
     const devices = await selectDevices(database, notificationId)
       .select(['token', 'platform'])
       .where('sessions.id', 'in', sessionIds)
-      // A new notification has no statistics, so the planner would otherwise walk all of its recipients.
-      .where(
-        'recipient.userId',
-        '=',
-        sql<string>`any(array(select user_id from sessions where id = any(${sessionIds})))`,
-      )
       .execute();
     if (!pushSender || !content || devices.length === 0) return;
 
@@ -97,7 +95,13 @@ export const startPushJob: Job<{ notificationId: string }> = {
   name: 'start_push',
   run: (context, { notificationId }) =>
     runInTransaction(context, async (context) => {
-      const devices = await selectDevices(context.database, notificationId).execute();
+      const recipientIds = context.database
+        .selectFrom('notificationRecipients')
+        .select('userId')
+        .where('notificationId', '=', notificationId);
+      const devices = await selectDevices(context.database, notificationId)
+        .where('users.id', 'in', recipientIds)
+        .execute();
       for (let offset = 0; offset < devices.length; offset += MAX_TOKENS_PER_PUSH) {
         const sessionIds = devices
           .slice(offset, offset + MAX_TOKENS_PER_PUSH)

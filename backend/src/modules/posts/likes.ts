@@ -7,8 +7,8 @@ import { requireFound } from '#http/api-error';
 
 import { selectVisiblePosts, type PostPlaceholders } from './queries';
 
-// One statement checks visibility and writes. Its snapshot precedes the trigger that updates
-// like_count, so the result adds the change itself.
+// One statement checks visibility, locks the post (first, as its deletion does) and writes. It reads
+// like_count before the trigger updates it, so the result adds the change itself.
 function prepareLikeChange(
   countChange: 1 | -1,
   buildWrite: (viewerId: RawBuilder<string>) => RawBuilder<unknown>,
@@ -18,7 +18,8 @@ function prepareLikeChange(
       .with('post', () =>
         selectVisiblePosts(database, viewerId)
           .select(['posts.id', 'posts.likeCount'])
-          .where('posts.id', '=', postId),
+          .where('posts.id', '=', postId)
+          .forNoKeyUpdate('posts'),
       )
       .with('change', () => sql<{ postId: string }>`(${buildWrite(viewerId)} returning post_id)`)
       .selectFrom('post')
