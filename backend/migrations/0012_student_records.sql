@@ -9,7 +9,7 @@ CREATE TABLE record_imports (
 -- The server derives the keys, sort_name and search_document (student-records/record-keys.ts).
 CREATE TABLE student_records (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  import_id uuid NOT NULL REFERENCES record_imports ON DELETE CASCADE,
+  import_id uuid NOT NULL,
   full_name text NOT NULL,
   grad_year integer NOT NULL CHECK (grad_year >= 1950),
   student_id text,
@@ -19,11 +19,19 @@ CREATE TABLE student_records (
   sort_name text COLLATE "C" NOT NULL,
   search_document tsvector NOT NULL
 );
-CREATE INDEX student_records_by_import ON student_records (import_id);
 CREATE INDEX student_records_by_name ON student_records (sort_name, id);
 CREATE INDEX student_records_by_student_id ON student_records (student_id_key) WHERE student_id_key IS NOT NULL;
 CREATE INDEX student_records_by_email ON student_records (email) WHERE email IS NOT NULL;
 CREATE INDEX student_records_by_search_document ON student_records USING gin (search_document);
+
+-- In place of a foreign key on import_id, which would run one check for each imported row.
+CREATE FUNCTION delete_imported_records() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM student_records WHERE import_id = OLD.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_imported_records AFTER DELETE ON record_imports
+  FOR EACH ROW EXECUTE FUNCTION delete_imported_records();
 
 -- What a record held before an import updated it, so that the import can be undone.
 CREATE TABLE record_revisions (

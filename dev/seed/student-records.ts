@@ -1,7 +1,7 @@
 import { selectUsers, updateUser } from '@reencuentro/backend/modules/accounts/queries';
 import { updateOwnAccount } from '@reencuentro/backend/modules/accounts/service';
 import { mergeRecords } from '@reencuentro/backend/modules/student-records/merge';
-import { buildRecordRow } from '@reencuentro/backend/modules/student-records/record-keys';
+import { createRecordRowBuilder } from '@reencuentro/backend/modules/student-records/record-keys';
 import type { RecordValues } from '@reencuentro/contracts/student-records';
 import { subHours } from 'date-fns/subHours';
 
@@ -44,7 +44,7 @@ export async function seedStudentRecords({ context, admin, members }: SeedContex
   });
   await mergeRecords(
     impersonateUser(context, admin, 30),
-    [JSON.stringify(records.map(buildRecordRow))],
+    [JSON.stringify(records.map(createRecordRowBuilder()))],
     { fileName: FILE_NAME },
   );
 

@@ -124,6 +124,16 @@ export async function* iterateRows<
   } while (lastRow);
 }
 
+/**
+ * Makes PostgreSQL find all matches through their own indexes and sort afterwards. Otherwise it walks
+ * the alphabetical index expecting early matches, and reads the whole table to reach `Ximena`.
+ */
+export function isolateSearch<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+): SelectQueryBuilder<Tables, Table, Row> {
+  return query.offset(sql.lit(0));
+}
+
 export type LimitToPage = <Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
 ) => SelectQueryBuilder<Tables, Table, Row>;

@@ -13,6 +13,7 @@ import {
   createAlphabeticalKeyset,
   createChronologicalKeyset,
   fetchPage,
+  isolateSearch,
   type Keyset,
   mapPage,
 } from '#http/pagination';
@@ -27,15 +28,10 @@ export const userKeysets: Record<UserListQuery['sort'], Keyset<'id' | 'createdAt
   name: createAlphabeticalKeyset('users'),
 };
 
-export function selectFilteredUsers(database: Database, filters: UserFilters) {
-  const { status, role, q } = filters;
-  let query = selectUsers(database).select('users.sortName');
-  if (status) query = query.where('status', '=', status);
-  if (role) query = query.where('role', '=', role);
-  if (filters.hasChangeRequest !== undefined)
-    query = query.where(hasChangeRequest, '=', filters.hasChangeRequest);
+function searchUsers(database: Database, q: string | undefined) {
+  const query = selectUsers(database).select('users.sortName');
   if (!q) return query;
-  return query.where((eb) =>
+  return isolateSearch(query).where((eb) =>
     eb.or([
       matchesName('users', q),
       sql<boolean>`starts_with(users.email, ${q.toLowerCase()})`,
@@ -44,6 +40,16 @@ export function selectFilteredUsers(database: Database, filters: UserFilters) {
       ...(/^\d{4}$/.test(q) ? [eb('gradYear', '=', Number(q))] : []),
     ]),
   );
+}
+
+export function selectFilteredUsers(database: Database, filters: UserFilters) {
+  const { status, role, q } = filters;
+  let query = database.selectFrom(searchUsers(database, q).as('users')).selectAll();
+  if (status) query = query.where('status', '=', status);
+  if (role) query = query.where('role', '=', role);
+  if (filters.hasChangeRequest !== undefined)
+    query = query.where(hasChangeRequest, '=', filters.hasChangeRequest);
+  return query;
 }
 
 export async function listUsers(

@@ -6,7 +6,7 @@ import { type AppContext, runInTransaction } from '#context';
 
 import { beginRecordsChange } from './service';
 
-/** JSON arrays of `buildRecordRow` results, in which no person appears twice. */
+/** JSON arrays of rows from `createRecordRowBuilder`, in which no person appears twice. */
 type RecordBatches = Iterable<string> | AsyncIterable<string>;
 
 async function stageRows(transaction: Database, batches: RecordBatches): Promise<void> {
@@ -99,15 +99,15 @@ async function applyChanges(
       email = coalesce(row.email, record.email)
     from changes join staged_rows as row on row.id = row_id
     where record.id = record_id`.execute(transaction);
+  await sql`set local gin_pending_list_limit = '64MB'`.execute(transaction);
   await sql`
     insert into student_records (
       import_id, full_name, grad_year, student_id, email, student_id_key, name_key, sort_name, search_document
     )
     select ${importId}, full_name, grad_year, student_id, email, student_id_key, name_key, sort_name,
       search_document::tsvector
-    from staged_rows where not exists (select from row_pairs where row_id = staged_rows.id)`.execute(
-    transaction,
-  );
+    from staged_rows where not exists (select from row_pairs where row_id = staged_rows.id)
+    order by sort_name`.execute(transaction);
   // Matching starts at once, before autovacuum would merge the index's pending list or take statistics.
   await sql`select gin_clean_pending_list('student_records_by_search_document')`.execute(
     transaction,

@@ -11,7 +11,7 @@ import {
 
 import { ApiError } from '#http/api-error';
 
-import { buildRecordRow } from './record-keys';
+import { createRecordRowBuilder } from './record-keys';
 import { readRecord, type RowCells } from './row-values';
 import { readSheets } from './sheets';
 import { createExcerpt, selectTables, type Table } from './tables';
@@ -29,21 +29,22 @@ export interface ParsedFile extends Omit<
   ImportReport,
   'importId' | 'addedCount' | 'updatedCount' | 'unchangedCount'
 > {
-  /** Each file is a JSON array of `buildRecordRow` results. */
+  /** Each file is a JSON array of rows from `createRecordRowBuilder`. */
   batchPaths: string[];
 }
 
 function* readTableRows(table: Table, maxGradYear: number) {
   const { rows, headings, fields, firstRowIndex, defaultGradYear, malformedRowIndexes } = table;
+  const columns = fields.flatMap((field, index) => (field ? { field, index } : []));
   for (const [rowIndex, cells] of rows.entries()) {
     const isBlankOrRepeatedHeader = cells.every((cell, index) => !cell || cell === headings[index]);
     if (rowIndex < firstRowIndex || isBlankOrRepeatedHeader) continue;
     const rowCells: RowCells = { gradYear: defaultGradYear };
-    for (const [index, field] of fields.entries()) if (field) rowCells[field] = cells[index];
+    for (const { index, field } of columns) rowCells[field] = cells[index];
     const result: ReturnType<typeof readRecord> = malformedRowIndexes?.has(rowIndex)
       ? { problems: [{ code: 'unbalanced_quotes', value: cells.join(' ') }] }
       : readRecord(rowCells, maxGradYear);
-    yield { ...result, rowNumber: rowIndex + 1 };
+    yield { record: result.record, problems: result.problems, rowNumber: rowIndex + 1 };
   }
 }
 
@@ -58,6 +59,7 @@ export async function parseFile(task: ParseTask): Promise<ParsedFile> {
     sampleRecords: [],
     batchPaths: [],
   };
+  const buildRecordRow = createRecordRowBuilder();
   const identities = new Set<string>();
   const batch: unknown[] = [];
 

@@ -5,10 +5,14 @@ import { normalizeSearchText } from '@reencuentro/contracts/text';
 const NAME_PARTICLES = new Set('de del la las los el y e da das do dos van von'.split(' '));
 const HOMOPHONE_LETTERS: Record<string, string> = { z: 's', v: 'b', y: 'i' };
 // Normalization can expand text, and PostgreSQL limits the size of lexemes and index entries.
-const KEY_PREFIX_PATTERN = /^.{0,120}/u;
+const MAX_KEY_LENGTH = 120;
+
+function limitKey(key: string): string {
+  return key.length <= MAX_KEY_LENGTH ? key : Array.from(key).slice(0, MAX_KEY_LENGTH).join('');
+}
 
 export function normalizeKey(text: string): string {
-  return KEY_PREFIX_PATTERN.exec(normalizeSearchText(text))?.[0].trimEnd() ?? '';
+  return limitKey(normalizeSearchText(text));
 }
 
 /** Normalized words in which `González` equals `Gonzales` and `Córdova` equals `Córdoba`. */
@@ -26,21 +30,45 @@ export function listNameWords(fullName: string): string[] {
 
 /** People and spreadsheets drop separators and leading zeros: `0098-0412` equals `980412`. */
 export function buildStudentIdKey(studentId: string | null): string | null {
-  return (
-    normalizeKey(studentId ?? '')
-      .replaceAll(' ', '')
-      .replace(/^0+/, '') || null
-  );
+  return studentId?.toLowerCase().replace(/^[^1-9a-z]+|[^\da-z]/g, '') || null;
 }
 
-/** A record as it is sent to PostgreSQL. `searchDocument` holds its name words and its class year. */
-export function buildRecordRow(record: RecordValues) {
-  const sortName = normalizeKey(record.fullName);
-  return {
-    ...record,
-    sortName,
-    nameKey: sortName.split(' ').sort().join(' '),
-    studentIdKey: buildStudentIdKey(record.studentId),
-    searchDocument: [...listNameWords(record.fullName), record.gradYear].join(' '),
+/**
+ * Returns a function that gives a record the form in which it is sent to PostgreSQL. It normalizes each
+ * distinct word once, which is most of the cost of a large file.
+ */
+export function createRecordRowBuilder() {
+  const formsByWord = new Map<string, { key: string; lexemes: string }>();
+
+  function getWordForms(word: string) {
+    let forms = formsByWord.get(word);
+    if (!forms) {
+      forms = { key: normalizeKey(word), lexemes: listNameWords(word).join(' ') };
+      formsByWord.set(word, forms);
+    }
+    return forms;
+  }
+
+  return ({ fullName, gradYear, studentId, email }: RecordValues) => {
+    let normalizedName = '';
+    let searchDocument = String(gradYear);
+    for (const word of fullName.split(' ')) {
+      const { key, lexemes } = getWordForms(word);
+      if (key) normalizedName += ` ${key}`;
+      searchDocument += ` ${lexemes}`;
+    }
+    const sortName = limitKey(normalizedName.trimStart());
+    const nameKey = sortName.split(' ').sort().join(' ');
+    const studentIdKey = buildStudentIdKey(studentId);
+    return {
+      fullName,
+      gradYear,
+      studentId,
+      email,
+      sortName,
+      nameKey,
+      studentIdKey,
+      searchDocument,
+    };
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@reencuentro/contracts/users';
 
 export type RowCells = Partial<Record<RecordField, string>>;
-export type CellProblem = Pick<RowProblem, 'code' | 'value'>;
+type CellProblem = Pick<RowProblem, 'code' | 'value'>;
 
 const PLACEHOLDER_PATTERN =
   /^([-–—.?_]+|#?n\/[ad]|na|s\/[ndi]|null|none|nan|no tiene|sin (datos?|correo))$/i;
@@ -44,30 +44,45 @@ function parseGradYear(text: string): number | undefined {
     : undefined;
 }
 
+function readCell(text = ''): string {
+  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+}
+
+function readName({
+  fullName,
+  givenNames,
+  secondGivenName,
+  surnames,
+  secondSurname,
+}: RowCells): string {
+  const name = readCell(fullName);
+  if (name) return name.includes(',') ? placeGivenNamesFirst(name) : name;
+  // `Na` and `Nan` are names too.
+  return [givenNames, secondGivenName, surnames, secondSurname]
+    .map((part = '') => (/^Nan?$/.test(part) ? part : readCell(part)))
+    .join(' ')
+    .trim();
+}
+
+function rejectRow(code: CellProblem['code'], value: string) {
+  return { problems: [{ code, value }] };
+}
+
 export function readRecord(
   cells: RowCells,
   maxGradYear: number,
 ): { record?: RecordValues; problems: CellProblem[] } {
-  function readCell(field: RecordField): string {
-    const text = cells[field] ?? '';
-    // `Na` and `Nan` are names too.
-    const isName = /name/i.test(field) && /^\p{L}+$/u.test(text);
-    return !isName && PLACEHOLDER_PATTERN.test(text) ? '' : text;
-  }
-  const rejectRow = (code: CellProblem['code'], value: string) => ({ problems: [{ code, value }] });
-
-  const nameParts = (['givenNames', 'secondGivenName', 'surnames', 'secondSurname'] as const).map(
-    readCell,
-  );
-  const nameText = placeGivenNamesFirst(readCell('fullName')).trim() || nameParts.join(' ').trim();
+  const nameText = readName(cells);
   if (!nameText) return rejectRow('missing_name', '');
   const fullName = fullNameSchema.safeParse(nameText).data;
   if (!fullName || !/\p{L}/u.test(fullName) || !NAME_PATTERN.test(fullName))
     return rejectRow('invalid_name', nameText);
 
-  const yearText = readCell('gradYear');
+  const yearText = readCell(cells.gradYear);
   if (!yearText) return rejectRow('missing_grad_year', fullName);
-  const gradYear = parseGradYear(yearText.normalize('NFKC'));
+  const gradYear = /^\d{4}$/.test(yearText)
+    ? Number(yearText)
+    : parseGradYear(yearText.normalize('NFKC'));
   if (!gradYear || gradYear < MIN_GRAD_YEAR || gradYear > maxGradYear)
     return rejectRow('invalid_grad_year', yearText);
 
@@ -75,12 +90,12 @@ export function readRecord(
   // Often the sign of a column of surnames that was not recognized.
   if (!fullName.includes(' ')) problems.push({ code: 'single_word_name', value: fullName });
   // Drops a spreadsheet's text marker, and the decimal of a whole number saved as `1234.0`.
-  const idText = readCell('studentId').replace(/^'|(?<=^\d+)[.,]0$/g, '');
+  const idText = readCell(cells.studentId).replace(/^'|(?<=^\d+)[.,]0$/g, '');
   const studentId = SCIENTIFIC_NOTATION_PATTERN.test(idText)
     ? null
     : (studentIdSchema.safeParse(idText).data ?? null);
   if (idText && !studentId) problems.push({ code: 'invalid_student_id', value: idText });
-  const emailText = readCell('email');
+  const emailText = readCell(cells.email);
   const email =
     (emailText && emailSchema.safeParse(emailText.replace(/^mailto:/i, '')).data) || null;
   if (emailText && !email) problems.push({ code: 'invalid_email', value: emailText });

@@ -5,7 +5,12 @@ import { sql } from 'kysely';
 import { enqueueJob } from '#adapters/job-queue';
 import { type AppContext, runInTransaction } from '#context';
 import { requireFound } from '#http/api-error';
-import { createAlphabeticalKeyset, createChronologicalKeyset, fetchPage } from '#http/pagination';
+import {
+  createAlphabeticalKeyset,
+  createChronologicalKeyset,
+  fetchPage,
+  isolateSearch,
+} from '#http/pagination';
 
 import { refreshMatchesJob } from './matches';
 import { buildStudentIdKey, listFoldedWords } from './record-keys';
@@ -32,7 +37,7 @@ export function listRecords(
     const textQuery = listFoldedWords(q)
       .map((word) => `'${word}':*`)
       .join(' & ');
-    query = query.where((eb) =>
+    query = isolateSearch(query).where((eb) =>
       eb.or([
         sql<boolean>`search_document @@ ${textQuery || null}::tsquery`,
         eb('studentIdKey', '=', buildStudentIdKey(q)),
@@ -40,7 +45,11 @@ export function listRecords(
       ]),
     );
   }
-  return fetchPage(query, createAlphabeticalKeyset('studentRecords'), cursor);
+  return fetchPage(
+    database.selectFrom(query.as('studentRecords')).selectAll(),
+    createAlphabeticalKeyset('studentRecords'),
+    cursor,
+  );
 }
 
 export async function countRecords({ database }: AppContext): Promise<number> {

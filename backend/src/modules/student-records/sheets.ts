@@ -28,11 +28,11 @@ export interface Sheet {
 function formatCell(cell: unknown): string {
   if (cell instanceof Date)
     return Number.isNaN(cell.getTime()) ? '' : cell.toISOString().slice(0, 10);
-  // Exports write `="007"` to keep a spreadsheet from dropping the zeros.
-  return String(cell ?? '')
+  const text = String(cell ?? '')
     .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^="(.*)"$/, '$1');
+    .trim();
+  // Exports write `="007"` to keep a spreadsheet from dropping the zeros.
+  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }
 
 function formatRows(rows: unknown[][]): string[][] {
