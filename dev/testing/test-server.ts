@@ -89,7 +89,7 @@ export async function retryFailedJobs(server: TestServer): Promise<void> {
 
 /** Waits for the next message to `email` whose subject matches, and removes it from the inbox. */
 export async function receiveMail(
-  { smtp }: TestServer,
+  { smtp }: Infrastructure,
   email: string,
   subjectPattern: RegExp,
 ): Promise<MailMessage> {
@@ -100,7 +100,7 @@ export async function receiveMail(
   return message;
 }
 
-export async function receiveEmailCode(server: TestServer, email: string): Promise<string> {
+export async function receiveEmailCode(server: Infrastructure, email: string): Promise<string> {
   const { text } = await receiveMail(server, email, /^Código/);
   const code = /^\d{6}$/m.exec(text)?.[0];
   if (!code) throw new Error(`the message to ${email} holds no code: ${text}`);

@@ -70,8 +70,9 @@ function registerRoute(
     },
     async handler(request, reply) {
       const { viewer } = request;
+      // Keys added after a spread would make V8 create a new hidden class on every request.
       const requestContext = viewer
-        ? { ...context, viewer, idempotency: readIdempotencyKey(request) }
+        ? { viewer, idempotency: readIdempotencyKey(request), ...context }
         : context;
       reply.status(successStatus);
       if (contentType) reply.type(contentType);

@@ -1,10 +1,14 @@
 import type { Database } from '#adapters/database/connection';
 import { acquireTransactionLock } from '#adapters/database/locks';
 
+/** Serializes the changes to the connection between two users, which may have no row yet. */
+export function lockPair(transaction: Database, pair: string[]): Promise<void> {
+  return acquireTransactionLock(transaction, `connection:${pair.toSorted().join(':')}`);
+}
+
 /** Ends the connection or request between the two users in `pair`, in the caller's transaction. */
 export async function disconnectPair(transaction: Database, pair: string[]): Promise<void> {
-  // `requestConnection` takes the same lock, so no request is added before the caller commits.
-  await acquireTransactionLock(transaction, `connection:${[...pair].sort().join(':')}`);
+  await lockPair(transaction, pair);
   await transaction
     .deleteFrom('connections')
     .where('fromId', 'in', pair)

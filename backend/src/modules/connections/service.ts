@@ -1,13 +1,13 @@
 import type { Connection } from '@reencuentro/contracts/connections';
 import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 
-import { acquireTransactionLock } from '#adapters/database/locks';
 import { runInTransaction, type ViewerContext } from '#context';
 import { createFieldError, requireFound } from '#http/api-error';
 import { assertMemberVisible } from '#modules/members/profiles';
 import { notifyMembers } from '#modules/notifications/delivery';
 
 import { isInWaitingPeriod } from './state';
+import { lockPair } from './pairs';
 
 const connectionColumns = ['id', 'fromId', 'toId', 'status', 'createdAt'] as const;
 
@@ -66,11 +66,11 @@ export function requestConnection(context: ViewerContext, toId: string): Promise
   const fromId = context.viewer.id;
   if (toId === fromId)
     throw createFieldError('self_connection', 'toId', "must not be the caller's id");
-  const pair = [fromId, toId].sort();
+  const pair = [fromId, toId];
 
   return runInTransaction(context, async (context) => {
     const { database, clock } = context;
-    await acquireTransactionLock(database, `connection:${pair.join(':')}`);
+    await lockPair(database, pair);
     await assertMemberVisible(context, toId);
     const existing = await selectLockedConnections(context)
       .select(isInWaitingPeriod(clock.now()).as('isInWaitingPeriod'))

@@ -3,7 +3,7 @@ import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 import type { Comment } from '@reencuentro/contracts/posts';
 
 import type { Database } from '#adapters/database/connection';
-import type { ViewerContext } from '#context';
+import { runInTransaction, type ViewerContext } from '#context';
 import { ApiError, requireFound } from '#http/api-error';
 import { createResource } from '#http/idempotency';
 import { createChronologicalKeyset, mapPage, preparePagedQuery } from '#http/pagination';
@@ -11,7 +11,7 @@ import { addAuthorPhotoUrl, selectMemberSummary } from '#modules/members/summary
 import { notifyMembers } from '#modules/notifications/delivery';
 import { isContentVisible, type UserIdOperand } from '#visibility/predicates';
 
-import type { PostPlaceholders } from './queries';
+import { lockPost, type PostPlaceholders } from './queries';
 import { getPostAuthorId } from './service';
 
 function selectComments(database: Database, viewerId: UserIdOperand) {
@@ -75,17 +75,17 @@ export async function createComment(
   return addAuthorPhotoUrl(context, requireFound(row, 'comment', commentId));
 }
 
-export async function deleteComment(
-  { database, viewer }: ViewerContext,
-  id: string,
-): Promise<void> {
-  const row = await database
-    .selectFrom('comments')
-    .select('authorId')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (requireFound(row, 'comment', id).authorId !== viewer.id) {
-    throw new ApiError('forbidden', `only its author can delete comment ${id}`);
-  }
-  await database.deleteFrom('comments').where('id', '=', id).execute();
+export function deleteComment(context: ViewerContext, id: string): Promise<void> {
+  return runInTransaction(context, async ({ database, viewer }) => {
+    const row = await database
+      .selectFrom('comments')
+      .select(['authorId', 'postId'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const { authorId, postId } = requireFound(row, 'comment', id);
+    if (authorId !== viewer.id)
+      throw new ApiError('forbidden', `only its author can delete comment ${id}`);
+    await lockPost(database, postId);
+    await database.deleteFrom('comments').where('id', '=', id).execute();
+  });
 }

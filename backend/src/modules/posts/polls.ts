@@ -1,10 +1,10 @@
 import type { Poll } from '@reencuentro/contracts/polls';
 import type { Post } from '@reencuentro/contracts/posts';
 
-import type { AppContext, ViewerContext } from '#context';
+import { type AppContext, runInTransaction, type ViewerContext } from '#context';
 import { ApiError, createFieldError, requireFound } from '#http/api-error';
 
-import type { PostRow } from './queries';
+import { lockPost, type PostRow } from './queries';
 
 /** Withholds the results until the viewer has voted or the poll has closed. */
 export function convertPoll({ clock }: AppContext, { poll, pollClosesAt }: PostRow): Poll | null {
@@ -29,7 +29,7 @@ export async function savePollOptions(
 }
 
 export async function saveVote(
-  { database, viewer }: ViewerContext,
+  context: ViewerContext,
   post: Post,
   optionId: string,
 ): Promise<void> {
@@ -37,9 +37,12 @@ export async function saveVote(
   if (isClosed) throw new ApiError('poll_closed', `the poll closed at ${closesAt}`);
   if (!options.some(({ id }) => id === optionId))
     throw createFieldError('invalid_input', 'optionId', 'must be an option of this poll');
-  await database
-    .insertInto('pollVotes')
-    .values({ postId: post.id, userId: viewer.id, optionId })
-    .onConflict((conflict) => conflict.columns(['postId', 'userId']).doUpdateSet({ optionId }))
-    .execute();
+  await runInTransaction(context, async ({ database, viewer }) => {
+    await lockPost(database, post.id);
+    await database
+      .insertInto('pollVotes')
+      .values({ postId: post.id, userId: viewer.id, optionId })
+      .onConflict((conflict) => conflict.columns(['postId', 'userId']).doUpdateSet({ optionId }))
+      .execute();
+  });
 }

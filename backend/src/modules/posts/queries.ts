@@ -114,3 +114,13 @@ export const insertPost = prepareQuery((database, post: NewPostPlaceholders) =>
     createdAt: post.createdAt,
   }),
 );
+
+/** A write locks the post before its comments and votes, as the post's deletion does, to avoid a deadlock. */
+export async function lockPost(transaction: Database, id: string): Promise<void> {
+  await transaction
+    .selectFrom('posts')
+    .select('id')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
+}
