@@ -1,19 +1,38 @@
 const path = require('node:path');
+const { pathToFileURL } = require('node:url');
+
+const blockedPermissions = require('./config/blocked-permissions');
+const { storePlugins } = require('./config/store-build');
 
 // A phone build talks to PUBLIC_URL and opens its links; the web build uses its own origin.
-const { PUBLIC_URL, APP_IDENTIFIER = 'app.reencuentro' } = process.env;
+const {
+  PUBLIC_URL,
+  APP_IDENTIFIER = 'app.reencuentro',
+  BUILD_NUMBER = '1',
+  APPLE_TEAM_ID,
+  GOOGLE_SERVICES_FILE,
+} = process.env;
 const linkHosts = PUBLIC_URL ? [new URL(PUBLIC_URL).hostname] : [];
 const SHARED_PATH_PREFIXES = [
   '/posts/',
   '/members/',
   '/events/',
   '/albums/',
-  '/opportunities/',
+  '/opportunities',
   '/tournaments/',
+  '/connections/',
+  '/credential',
+  '/admin/',
 ];
 
 const CAMERA_PERMISSION =
   'Reencuentro usa la cámara para leer credenciales en la entrada de un evento.';
+
+// Notifee registers this Maven repository too late for Gradle's --configure-on-demand, which Expo uses.
+const NOTIFEE_REPOSITORY_URL = new URL(
+  'android/libs',
+  pathToFileURL(require.resolve('@notifee/react-native/package.json')),
+).href;
 
 module.exports = ({ projectRoot }) => {
   const resolveAsset = (fileName) =>
@@ -28,13 +47,21 @@ module.exports = ({ projectRoot }) => {
     extra: { publicUrl: PUBLIC_URL },
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
+      buildNumber: BUILD_NUMBER,
+      appleTeamId: APPLE_TEAM_ID,
       supportsTablet: true,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: 'es' },
+      infoPlist: {
+        CFBundleDevelopmentRegion: 'es',
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APP_IDENTIFIER,
+      versionCode: Number(BUILD_NUMBER),
+      googleServicesFile: GOOGLE_SERVICES_FILE,
+      blockedPermissions,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
@@ -50,6 +77,9 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', lang: 'es', favicon: resolveAsset('logo.png') },
     plugins: [
+      // The development app in dev/ shares the rest of this configuration.
+      ...(projectRoot === __dirname ? storePlugins : []),
+      ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_REPOSITORY_URL] } }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-image-picker',
