@@ -4,25 +4,27 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
 } from 'expo-image-picker';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { Platform } from 'react-native';
 
 import type { MediaPicker } from './types';
 
 export const mediaPicker: MediaPicker = {
   async pickMedia(kind, maxCount) {
-    if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+    // Android's photo picker needs no permission.
+    if (Platform.OS === 'ios' && !(await requestMediaLibraryPermissionsAsync()).granted)
+      return 'denied';
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: kind === 'photo' ? 'images' : 'videos',
       allowsMultipleSelection: maxCount > 1,
       // 0 means no limit.
       selectionLimit: Number.isFinite(maxCount) ? maxCount : 0,
       orderedSelection: true,
-      // Asks iOS for H.264, which every member's device plays, instead of HEVC.
-      preferredAssetRepresentationMode:
-        kind === 'video'
-          ? UIImagePickerPreferredAssetRepresentationMode.Compatible
-          : UIImagePickerPreferredAssetRepresentationMode.Current,
+      // The default copies an iPhone's HEVC original, which many members' devices cannot play.
+      videoExportPreset: VideoExportPreset.H264_1280x720,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
     return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, duration }) => ({
       uri,
