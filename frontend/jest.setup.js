@@ -27,5 +27,19 @@ jest.mock('expo-notifications', () => ({
   async unregisterForNotificationsAsync() {},
 }));
 
+// The package requires its native module on import, which Jest's Android preset lacks.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
+// Jest has no layout; FlashList renders the cells that fit these measurements.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 300 }),
+}));
+
+// React Native's mock of ScrollView omits this static property.
+require('react-native').ScrollView.Context ??= require('react').createContext(null);
+
 // Makes React Native's animations finish at once.
 require('react-native').Platform.constants.isDisableAnimations = true;

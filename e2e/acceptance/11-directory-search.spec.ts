@@ -29,6 +29,6 @@ test('check 11: a company search filtered by 2005 shows only matching alumni of 
   await selectOption(page, 'País', 'Perú');
   await expect(getText(page, 'No encontramos a nadie')).toBeVisible();
   await getButton(page, 'Limpiar filtros').click();
-  await getButton(page, 'Mi promoción').click();
+  await selectOption(page, 'Promoción', 'Mi promoción (1998)');
   await expect.poll(listNames).toEqual(['Diego Lara']);
 });

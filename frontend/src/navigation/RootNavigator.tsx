@@ -16,7 +16,7 @@ if (Platform.OS === 'web') enableScreens();
 const tabsRoute = { path: linkPaths.wall, title: 'Muro', component: TabNavigator };
 const adminEntries = Object.entries({ Tabs: tabsRoute, ...communityRoutes }) as RouteEntry[];
 
-const routeEntriesByAudience = {
+export const routeEntriesByAudience = {
   guest: Object.entries(guestRoutes) as RouteEntry[],
   applicant: Object.entries(applicantRoutes) as RouteEntry[],
   member: adminEntries.filter(([, { isAdminOnly }]) => !isAdminOnly),

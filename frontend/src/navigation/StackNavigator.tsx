@@ -10,13 +10,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useMemo, useState } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { HasTabBarContext } from '@/contexts/screen-layout';
 import { useTheme } from '@/contexts/theme';
 import { joinDetails } from '@/utils/text';
 
 import { createLinkingOptions, type RouteEntry } from './linking';
 import { useRequestedPathStore } from './open-path';
+import { extendStackRouter } from './stack-router';
 import { TabBar } from './TabBar';
 import type { RootParamList } from './types';
 
@@ -56,18 +57,16 @@ export function StackNavigator({ routeEntries, opensRequestedPaths }: StackNavig
         formatter: (options) => joinDetails(options?.title as string | undefined, 'Reencuentro'),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator UNSTABLE_router={extendStackRouter} screenOptions={{ headerShown: false }}>
         {routeEntries.map(([name, { title, component, tab, isAdminOnly }]) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
             options={{ title }}
-            // Opening the current screen on another item pushes it instead of replacing its params.
-            getId={({ params }) => (params as { id?: string } | undefined)?.id}
             layout={({ children }) => (
               <HasTabBarContext value={tab !== undefined}>
-                <Suspense fallback={<Screen title={title} isWide={isAdminOnly} />}>
+                <Suspense fallback={<LoadingScreen title={title} isWide={isAdminOnly} />}>
                   {children}
                 </Suspense>
                 {tab && (

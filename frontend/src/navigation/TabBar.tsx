@@ -28,7 +28,8 @@ const useStyles = createStyles((colors) => ({
     maxWidth: metrics.columnWidth - 2 * metrics.screenMargin,
     height: metrics.tabBarHeight,
     borderRadius: BAR_RADIUS,
-    boxShadow: '0px 4px 14px rgba(0, 0, 0, 0.16)',
+    // The ring separates the bar from a card of the same colour in the dark theme.
+    boxShadow: `0px 4px 14px rgba(0, 0, 0, 0.16), 0px 0px 0px 1px ${colors.chipBackground}`,
   },
   blur: { ...StyleSheet.absoluteFill, borderRadius: BAR_RADIUS, overflow: 'hidden' },
   // Keeps the labels' contrast above 4.5 over any photo.

@@ -1,7 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Suspense } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { HasTabBarContext } from '@/contexts/screen-layout';
 
 import { tabs } from './routes';
@@ -26,7 +26,11 @@ export function TabNavigator() {
         tabBar={renderTabBar}
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Suspense fallback={<Screen />}>{children}</Suspense>}
+        screenLayout={({ children, options }) => (
+          <Suspense fallback={<LoadingScreen title={options.title ?? ''} isTab />}>
+            {children}
+          </Suspense>
+        )}
       >
         {tabs.map(({ name, title, component }) => (
           <Tab.Screen key={name} name={name} component={component} options={{ title }} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { useSchool } from '@/store/settings';
@@ -14,10 +14,8 @@ import {
 import { DateTimeInput } from './DateTimeInput';
 import { FieldFrame, type FieldProps } from './Field';
 
-const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 165 },
-  time: { flexGrow: 2, flexBasis: 145 },
-});
+const MIN_DATE_WIDTH = 165;
+const MIN_TIME_WIDTH = 145;
 
 /** A calendar date; the field's value is `YYYY-MM-DD`. */
 export function DateField<Input extends FieldValues, Output>({
@@ -47,6 +45,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   label,
   hint,
 }: FieldProps<Input, Output>) {
+  const { fontScale } = useWindowDimensions();
   const { timeZone } = useSchool();
   const { field, fieldState } = useController({ control: form.control, name });
   const instant: string | null = field.value ?? null;
@@ -73,7 +72,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
   return (
     <FieldFrame label={label} hint={hint ?? zoneHint} errorMessage={fieldState.error?.message}>
       <Row canWrap>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}>
           <DateTimeInput
             mode="date"
             label={`${label}: fecha`}
@@ -82,7 +81,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
             isInvalid={fieldState.invalid}
           />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 2, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}>
           <DateTimeInput
             mode="time"
             label={`${label}: hora`}

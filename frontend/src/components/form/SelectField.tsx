@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectSheet } from '@/components/ui/SelectSheet';
@@ -27,11 +26,6 @@ export function SelectField<Input extends FieldValues, Output>({
     fieldState,
   } = useController({ control: form.control, name });
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <PickerButton
@@ -40,7 +34,7 @@ export function SelectField<Input extends FieldValues, Output>({
         valueText={options.find((option) => option.value === value)?.label}
         placeholder={placeholder}
         isInvalid={fieldState.invalid}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <SelectSheet

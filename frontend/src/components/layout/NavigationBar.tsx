@@ -28,6 +28,7 @@ export function NavigationBar({ title, actions }: { title: string; actions?: Rea
           weight="semibold"
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {title}

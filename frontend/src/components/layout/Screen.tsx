@@ -27,6 +27,8 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Administration: a wider column and no gradient. */
   isWide?: boolean;
+  /** The bar has a card's colour instead of the gradient, so that the first card can join it. */
+  hasSolidBar?: boolean;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -39,11 +41,13 @@ const useStyles = createStyles((colors) => ({
     height: metrics.gradientHeight,
     pointerEvents: 'none',
   },
+  bar: { alignSelf: 'center', paddingHorizontal: metrics.screenMargin },
+  solidBar: { backgroundColor: colors.surface, boxShadow: metrics.shadow },
   footer: { paddingTop: 10, gap: 8, backgroundColor: colors.surface, boxShadow: metrics.shadow },
 }));
 
 /** The frame of every screen. Its child is one `ScrollContent` or one `PagedList`. */
-export function Screen({ title, actions, footer, isWide, children }: ScreenProps) {
+export function Screen({ title, actions, footer, isWide, hasSolidBar, children }: ScreenProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -80,7 +84,7 @@ export function Screen({ title, actions, footer, isWide, children }: ScreenProps
 
   return (
     <View role="main" style={styles.screen}>
-      {!isWide && (
+      {!isWide && !hasSolidBar && (
         <Animated.View style={[styles.gradient, { transform: [{ translateY: gradientOffset }] }]}>
           <LinearGradient
             colors={[colors.gradientStart, colors.background]}
@@ -89,7 +93,13 @@ export function Screen({ title, actions, footer, isWide, children }: ScreenProps
         </Animated.View>
       )}
       <KeyboardAvoidingView isEnabled={hasFooter}>
-        <View style={{ paddingTop: insets.top, paddingHorizontal }}>
+        <View
+          style={[
+            styles.bar,
+            hasSolidBar && styles.solidBar,
+            { width: columnWidth, paddingTop: insets.top },
+          ]}
+        >
           <OfflineBanner />
           {title !== undefined && <NavigationBar title={title} actions={actions} />}
         </View>

@@ -3,24 +3,27 @@ import { StyleSheet } from 'react-native';
 
 import { metrics } from '@/constants/theme';
 import { useScreenLayout } from '@/contexts/screen-layout';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { KeyboardAwareScrollView } from './keyboard';
 
 const styles = StyleSheet.create({
   content: { gap: metrics.cardGap, paddingTop: 4 },
-  centered: { flexGrow: 1, justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingTop: metrics.screenMargin },
 });
 
 /** A screen's scrolling column of cards, which keeps the focused field above the keyboard. */
 export function ScrollContent({
   isCentered,
+  onRefresh,
   children,
-}: PropsWithChildren<{ isCentered?: boolean }>) {
-  const { scrollProps, hasFooter } = useScreenLayout();
+}: PropsWithChildren<{ isCentered?: boolean; onRefresh?: () => Promise<void> }>) {
+  const { scrollProps } = useScreenLayout();
+  const { refreshControl } = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
-      isEnabled={!hasFooter}
+      refreshControl={refreshControl}
       contentContainerStyle={[
         scrollProps.contentContainerStyle,
         styles.content,

@@ -4,6 +4,9 @@ import {
   KeyboardAvoidingView as AvoidingView,
   KeyboardAwareScrollView as AwareScrollView,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useScreenLayout } from '@/contexts/screen-layout';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -16,16 +19,22 @@ export function KeyboardAvoidingView({
   isEnabled = true,
   children,
 }: PropsWithChildren<{ isEnabled?: boolean }>) {
+  // The content already clears the home indicator, which the keyboard covers.
+  const offset = -useSafeAreaInsets().bottom;
   return (
-    <AvoidingView behavior="padding" enabled={isEnabled} style={styles.container}>
+    <AvoidingView
+      keyboardVerticalOffset={offset}
+      behavior="padding"
+      enabled={isEnabled}
+      style={styles.container}
+    >
       {children}
     </AvoidingView>
   );
 }
 
-export function KeyboardAwareScrollView({
-  isEnabled,
-  ...props
-}: ScrollViewProps & { isEnabled: boolean }) {
-  return <AwareScrollView enabled={isEnabled} bottomOffset={FIELD_CLEARANCE} {...props} />;
+/** A screen with a footer shrinks as a whole instead. */
+export function KeyboardAwareScrollView(props: ScrollViewProps) {
+  const { hasFooter } = useScreenLayout();
+  return <AwareScrollView enabled={!hasFooter} bottomOffset={FIELD_CLEARANCE} {...props} />;
 }

@@ -1,12 +1,10 @@
 import { getCountryName } from '@reencuentro/contracts/countries';
 import type { DirectoryFilters } from '@reencuentro/contracts/members';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectSheet } from '@/components/ui/SelectSheet';
-import { Row } from '@/components/ui/Stack';
 import { countryOptions, getYearOptions } from '@/constants/options';
 import { useCurrentUser } from '@/store/session';
 
@@ -28,15 +26,15 @@ function FilterChip<Value>({
 }: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       {value === undefined ? (
-        <Chip label={label} tone="raised" trailingIcon="chevron-down" onPress={openSheet} />
+        <Chip
+          label={label}
+          tone="raised"
+          trailingIcon="chevron-down"
+          onPress={() => setIsOpen(true)}
+        />
       ) : (
         <Chip
           label={formatValue(value)}
@@ -59,6 +57,12 @@ function FilterChip<Value>({
   );
 }
 
+function listYearOptions(ownGradYear: number | null): Option<number>[] {
+  const otherOptions = getYearOptions().filter(({ value }) => value !== ownGradYear);
+  if (ownGradYear === null) return otherOptions;
+  return [{ value: ownGradYear, label: `Mi promoción (${ownGradYear})` }, ...otherOptions];
+}
+
 interface DirectoryFilterChipsProps {
   filters: DirectoryFilters;
   onChange: (filters: DirectoryFilters) => void;
@@ -67,10 +71,10 @@ interface DirectoryFilterChipsProps {
 export function DirectoryFilterChips({ filters, onChange }: DirectoryFilterChipsProps) {
   const ownGradYear = useCurrentUser().gradYear;
   return (
-    <Row canWrap>
+    <>
       <FilterChip
         label="Promoción"
-        options={getYearOptions()}
+        options={listYearOptions(ownGradYear)}
         value={filters.gradYear}
         formatValue={(gradYear) => `Promoción ${gradYear}`}
         onChange={(gradYear) => onChange({ ...filters, gradYear })}
@@ -82,13 +86,6 @@ export function DirectoryFilterChips({ filters, onChange }: DirectoryFilterChips
         formatValue={getCountryName}
         onChange={(country) => onChange({ ...filters, country })}
       />
-      {ownGradYear !== null && filters.gradYear === undefined && (
-        <Chip
-          label="Mi promoción"
-          tone="raised"
-          onPress={() => onChange({ ...filters, gradYear: ownGradYear })}
-        />
-      )}
-    </Row>
+    </>
   );
 }

@@ -50,7 +50,7 @@ export function CommentComposer({ postId, onSent, inputRef }: CommentComposerPro
           <TextInput
             ref={inputRef}
             aria-label="Escribe un comentario"
-            placeholder="Escribe un comentario"
+            placeholder="Comenta…"
             value={text}
             onChangeText={setText}
             multiline

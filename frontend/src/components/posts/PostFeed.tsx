@@ -21,7 +21,10 @@ interface PostFeedProps {
   filterControl?: ReactNode;
 }
 
-const styles = StyleSheet.create({ publishButton: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  controls: { rowGap: 8 },
+  publishButton: { marginLeft: 'auto' },
+});
 
 function renderPost(post: Post) {
   return <PostCard post={post} />;
@@ -50,7 +53,7 @@ export function PostFeed({ header, tournamentId, gradYear, filterControl }: Post
       header={
         <>
           {header}
-          <Row gap={2} canWrap>
+          <Row gap={2} canWrap style={styles.controls}>
             {filterControl}
             <Button
               label="Publicar"

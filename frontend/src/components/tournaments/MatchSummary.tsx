@@ -1,6 +1,6 @@
 import type { Match } from '@reencuentro/contracts/matches';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
@@ -14,6 +14,9 @@ import { formatScheduledTime, isSameWallClock } from '@/utils/time-zones';
 
 import { matchStatusLabels } from './labels';
 
+// A longer word would break beside the score on a phone, so the teams go above and below it.
+const MAX_INLINE_WORD_LENGTH = 11;
+
 interface MatchSummaryProps {
   match: Match;
   ownTeamId: string | null;
@@ -24,6 +27,8 @@ interface MatchSummaryProps {
 
 const useStyles = createStyles((colors) => ({
   teamName: { flex: 1, minWidth: 0 },
+  stackedTeams: { flexDirection: 'column' },
+  stackedTeamName: { alignSelf: 'stretch', textAlign: 'center' },
   pill: { paddingHorizontal: 11, paddingVertical: 5, borderRadius: metrics.pillRadius },
   scheduled: { backgroundColor: colors.chipBackground },
   played: { backgroundColor: colors.primaryContainer },
@@ -41,6 +46,10 @@ export function MatchSummary({ match, ownTeamId, caption, menu }: MatchSummaryPr
   const { startsAt, status, venue } = match;
   const isScheduled = status === 'scheduled';
   const time = formatDate(startsAt, 'HH:mm');
+  const { fontScale } = useWindowDimensions();
+  const isStacked = `${match.homeTeamName} ${match.awayTeamName}`
+    .split(' ')
+    .some((word) => word.length * fontScale > MAX_INLINE_WORD_LENGTH);
   const footnote = joinDetails(
     status === 'played' &&
       match.homePenalties !== null &&
@@ -55,7 +64,7 @@ export function MatchSummary({ match, ownTeamId, caption, menu }: MatchSummaryPr
         weight="semibold"
         color={match[`${side}TeamId`] === ownTeamId ? 'primaryText' : 'text'}
         align={side === 'home' ? 'left' : 'right'}
-        style={styles.teamName}
+        style={isStacked ? styles.stackedTeamName : styles.teamName}
       >
         {match[`${side}TeamName`]}
       </Text>
@@ -72,7 +81,7 @@ export function MatchSummary({ match, ownTeamId, caption, menu }: MatchSummaryPr
         </Column>
         {menu}
       </Row>
-      <Row>
+      <Row style={isStacked && styles.stackedTeams}>
         {renderTeamName('home')}
         {status === 'cancelled' ? (
           <Chip tone="danger" label={matchStatusLabels.cancelled} />

@@ -56,7 +56,7 @@ export function StandingsTab({
   }
 
   return (
-    <ScrollContent>
+    <ScrollContent onRefresh={standingsQuery.refetch}>
       {header}
       <QueryView query={standingsQuery}>{renderStandings}</QueryView>
     </ScrollContent>

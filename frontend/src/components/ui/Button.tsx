@@ -40,7 +40,7 @@ const useStyles = createStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.surface, borderColor: colors.primary },
   danger: { backgroundColor: colors.errorContainer },
-  link: { paddingHorizontal: 0, minHeight: 0 },
+  link: { paddingHorizontal: 0, minHeight: 0, borderWidth: 0 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
   invisible: { opacity: 0 },

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     maxWidth: '100%',
     marginVertical: -4,
+    paddingVertical: 4,
     justifyContent: 'center',
   },
 });

@@ -6,7 +6,7 @@ import { formatNumber } from '@/utils/text';
 
 import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,6 +32,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: 8,
   },
+  labelRow: { rowGap: 0 },
+  label: { flexShrink: 1 },
   icon: { width: 22, textAlign: 'center' },
 });
 
@@ -52,18 +54,22 @@ export function MenuRow({
     <Touchable aria-busy={isRunning} onPress={handlePress} style={styles.row}>
       <Icon name={icon} color={color} style={styles.icon} />
       <Column isFlexible>
-        <Text color={color}>{label}</Text>
+        <Row canWrap justify="space-between" style={styles.labelRow}>
+          <Text color={color} style={styles.label}>
+            {label}
+          </Text>{' '}
+          {value !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {value}
+            </Text>
+          )}
+        </Row>
         {description !== undefined && (
           <Text variant="caption" color="secondaryText">
             {description}
           </Text>
         )}
       </Column>
-      {value !== undefined && (
-        <Text variant="caption" color="secondaryText">
-          {value}
-        </Text>
-      )}
       {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
       {hasChevron && <Icon name="chevron-right" size={16} color="secondaryText" />}
     </Touchable>

@@ -39,8 +39,9 @@ export function OverflowMenu({ label, items, style }: OverflowMenuProps) {
         icon="kebab-horizontal"
         size={18}
         label={label}
-        isDisabled={isRunning}
-        onPress={() => setIsOpen(true)}
+        color={isRunning ? 'secondaryText' : 'text'}
+        // Not disabled while an item runs, so that the closing sheet can return the focus to it.
+        onPress={() => setIsOpen(!isRunning)}
         style={style}
       />
       {isOpen && (

@@ -1,10 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useLayoutEffect } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { metrics } from '@/constants/theme';
 import { createStyles } from '@/contexts/theme';
+
+import { ModalLayer } from './ModalLayer';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -19,22 +21,16 @@ const useStyles = createStyles((colors) => ({
   bottom: { justifyContent: 'flex-end' },
 }));
 
-/**
- * The modal layer under `Sheet` and `Dialog`; it is open while mounted. It has no native animation,
- * because iOS cannot present a dialog while the menu that opened it is still animating out.
- */
+/** The backdrop and frame of `Sheet` and `Dialog`; it is open while mounted. */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The keyboard of a field underneath would cover the overlay. A browser moves the focus itself.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <KeyboardAvoidingView>
         <View
@@ -42,11 +38,12 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
             styles.container,
             styles[position],
             { paddingTop: insets.top + metrics.screenMargin },
+            position === 'center' && { marginBottom: insets.bottom },
           ]}
         >
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }

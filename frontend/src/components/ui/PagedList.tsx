@@ -9,13 +9,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '@/constants/theme';
 import { useScreenLayout } from '@/contexts/screen-layout';
-import { useTheme } from '@/contexts/theme';
-import { useAction } from '@/hooks/useAction';
 import type { PagedListState } from '@/hooks/usePagedList';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTabReselect } from '@/navigation/useTabReselect';
 import { type Entity, type EntityType, useEntity } from '@/store/cache';
 import { useIsOffline } from '@/store/connectivity';
@@ -73,7 +72,10 @@ function getCellPadding(index: number, columnCount: number, gap: number) {
   };
 }
 
-const styles = StyleSheet.create({ header: { gap: 12, paddingTop: 4, paddingBottom: 14 } });
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingTop: 4, paddingBottom: 14 },
+  emptyHeader: { paddingBottom: 0 },
+});
 
 /** A screen's virtualized list, with its loading, empty, error and offline states. */
 export function PagedList<Item extends Entity>({
@@ -87,11 +89,10 @@ export function PagedList<Item extends Entity>({
   onViewableItemsChanged,
   ref,
 }: PagedListProps<Item>) {
-  const { colors } = useTheme();
   const { scrollProps } = useScreenLayout();
   const isOffline = useIsOffline();
   const listRef = useRef<VirtualListHandle>(null);
-  const [refreshList, isRefreshing] = useAction(list.refetch);
+  const { refreshControl, refreshScreen } = useRefreshControl(list.refetch);
 
   const [previousIds, setPreviousIds] = useState(list.ids);
   if (list.ids && list.ids !== previousIds) setPreviousIds(list.ids);
@@ -110,7 +111,7 @@ export function PagedList<Item extends Entity>({
   useImperativeHandle(ref, () => ({ scrollToEnd: () => listRef.current?.scrollToEnd() }));
   useTabReselect(() => {
     listRef.current?.scrollToOffset({ offset: 0 });
-    refreshList();
+    refreshScreen();
   });
 
   function renderPlaceholder() {
@@ -141,7 +142,9 @@ export function PagedList<Item extends Entity>({
           />
         </View>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={[styles.header, !header && styles.emptyHeader]}>{header}</View>
+      }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         list.hasMore ? (
@@ -157,9 +160,7 @@ export function PagedList<Item extends Entity>({
       onEndReached={() => setLastReachedId(list.ids?.at(-1))}
       onEndReachedThreshold={1}
       onViewableItemsChanged={onViewableItemsChanged}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.text} />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

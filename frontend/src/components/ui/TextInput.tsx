@@ -57,6 +57,7 @@ export function TextInput({ isInvalid, leading, trailing, style, ...props }: Tex
       <NativeTextInput
         aria-invalid={isInvalid}
         placeholderTextColor={colors.secondaryText}
+        maxFontSizeMultiplier={2}
         keyboardAppearance={scheme}
         style={[
           inputStyles.pill,

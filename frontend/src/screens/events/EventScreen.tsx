@@ -4,12 +4,11 @@ import { EventActions } from '@/components/events/EventActions';
 import { EventDetails } from '@/components/events/EventDetails';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { MemberHeadline } from '@/components/members/MemberHeadline';
+import { HeadlineRow } from '@/components/members/HeadlineRow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Stack';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useEntityQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,10 +21,9 @@ const attendeeEntity = defineEntityType<Attendee>('attendee');
 function renderAttendee(attendee: Attendee) {
   return (
     <Card>
-      <Row>
-        <MemberHeadline member={attendee} details={[formatGradYear(attendee)]} />
+      <HeadlineRow member={attendee} details={[formatGradYear(attendee)]}>
         {attendee.isConnection && <Chip label="Conexión" tone="positive" />}
-      </Row>
+      </HeadlineRow>
     </Card>
   );
 }

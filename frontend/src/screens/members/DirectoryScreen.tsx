@@ -1,35 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { type DirectoryFilters, memberEndpoints } from '@reencuentro/contracts/members';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ConnectionLinks } from '@/components/connections/ConnectionLinks';
+import { RequestsLink } from '@/components/connections/RequestsLink';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { DirectoryFilterChips } from '@/components/members/DirectoryFilterChips';
 import { renderMemberCard } from '@/components/members/MemberCard';
+import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchInput } from '@/components/ui/SearchInput';
-import { type Option, SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedList } from '@/hooks/usePagedList';
 import { memberEntity } from '@/store/members';
 
-type Listing = 'suggested' | 'all';
-
-const LISTING_OPTIONS: Option<Listing>[] = [
-  { value: 'suggested', label: 'Quizás conozcas' },
-  { value: 'all', label: 'Todos' },
-];
+const styles = StyleSheet.create({ listHeading: { marginVertical: -8 } });
 
 export function DirectoryScreen() {
+  const navigation = useNavigation();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<DirectoryFilters>({});
-  const [listing, setListing] = useState<Listing>('suggested');
+  const [prefersSuggestions, setPrefersSuggestions] = useState(true);
   const q = useDebouncedValue(text.trim());
   const hasFilters = Object.values(filters).some(Boolean);
 
   const suggestions = usePagedList(memberEntity, memberEndpoints.listSuggestedMembers, {});
   const canSuggest = q === '' && !hasFilters && suggestions.ids?.length !== 0;
-  const isSuggesting = canSuggest && listing === 'suggested';
+  const isSuggesting = canSuggest && prefersSuggestions;
   const results = usePagedList(
     memberEntity,
     memberEndpoints.listMembers,
@@ -45,23 +45,39 @@ export function DirectoryScreen() {
         keepsPreviousItems={q !== ''}
         header={
           <>
-            <TabHeader title="Directorio">
-              <ConnectionLinks />
-            </TabHeader>
+            <TabHeader
+              title="Directorio"
+              action={
+                <Button
+                  label="Mis conexiones"
+                  variant="link"
+                  size="small"
+                  onPress={() => navigation.navigate('Connections')}
+                />
+              }
+            />
             <SearchInput
               label="Buscar exalumnos"
               placeholder="Nombre, empresa, ciudad…"
               value={text}
               onChange={setText}
             />
-            <DirectoryFilterChips filters={filters} onChange={setFilters} />
+            <Row canWrap gap={6}>
+              <DirectoryFilterChips filters={filters} onChange={setFilters} />
+              <RequestsLink />
+            </Row>
             {canSuggest && (
-              <SegmentedControl
-                label="Exalumnos"
-                options={LISTING_OPTIONS}
-                value={listing}
-                onChange={setListing}
-              />
+              <Row canWrap justify="space-between" style={styles.listHeading}>
+                <Text role="heading" aria-level={2} variant="subtitle" weight="semibold">
+                  {isSuggesting ? 'Quizás conozcas' : 'Todos los exalumnos'}
+                </Text>
+                <Button
+                  label={isSuggesting ? 'Ver todos' : 'Ver sugerencias'}
+                  variant="link"
+                  size="small"
+                  onPress={() => setPrefersSuggestions(!isSuggesting)}
+                />
+              </Row>
             )}
           </>
         }

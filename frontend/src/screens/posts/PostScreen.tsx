@@ -31,13 +31,10 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const comments = usePagedList(commentEntity, postEndpoints.listComments, { params: { id } });
   const post = postQuery.data;
 
-  async function refreshPostAndComments() {
-    await Promise.all([postQuery.refetch(), comments.refetch()]);
-  }
-
   return (
     <Screen
       title="Publicación"
+      hasSolidBar
       footer={
         post && (
           <CommentComposer
@@ -51,7 +48,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
       {post ? (
         <PagedList
           ref={listRef}
-          list={{ ...comments, refetch: refreshPostAndComments }}
+          list={comments}
           renderItem={renderComment}
           gap={10}
           header={

@@ -1,0 +1,4 @@
+/** On phones the system operates a control with a hardware keyboard. */
+export function useKeyboardProps(_isDisabled: boolean): object {
+  return {};
+}
