@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/testing/global-setup.js',
+  globalTeardown: '<rootDir>/testing/global-teardown.js',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

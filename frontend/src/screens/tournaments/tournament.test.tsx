@@ -11,9 +11,6 @@ import {
   submitSignIn,
 } from '../../../testing/render-app';
 
-// The package requires its native module on import, which Jest's Android preset lacks.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const tournament = {
   id: 'cup',
   name: 'Copa de Verano',

@@ -1,0 +1,73 @@
+// A Jest test fails until every route of the app has a path here.
+
+/** The paths that the screen tests open, by account. Each `:name` is a key of `SampleData.params`. */
+const pathsByAudience = {
+  guest: [
+    '/',
+    '/sign-in',
+    '/register',
+    '/forgot-password',
+    '/reset-password?email=ana%40example.com',
+  ],
+  applicant: ['/pending', '/pending/edit', '/account'],
+  member: [
+    '/',
+    '/compose',
+    '/posts/:post',
+    '/posts/:post/photos/:postPhoto',
+    '/members',
+    '/members/:member',
+    '/members/:member/mutual-connections',
+    '/profile/edit',
+    '/connections',
+    '/connections/requests',
+    '/credential',
+    '/events',
+    '/events/:event',
+    '/tournaments',
+    '/tournaments/:tournament',
+    '/tournaments/:tournament?tab=matches',
+    '/tournaments/:tournament?tab=teams',
+    '/tournaments/:tournament?tab=community',
+    '/albums',
+    '/albums/:album',
+    '/albums/:album/photos/:albumPhoto',
+    '/opportunities',
+    '/opportunities/mine',
+    '/opportunities/:opportunity',
+    '/opportunities/form',
+    '/more',
+    '/notifications',
+    '/notifications/settings',
+    '/account',
+    '/account/email',
+    '/account/password',
+    '/account/blocked',
+    '/account/delete',
+  ],
+  admin: [
+    '/admin',
+    '/admin/approvals',
+    '/admin/members',
+    '/admin/records',
+    '/admin/records/import',
+    '/admin/reports',
+    '/admin/audit-log',
+    '/events/:event',
+    '/events/:event/check-in',
+    '/admin/event-form?id=:event',
+    '/albums/:album',
+    '/admin/album-form?id=:album',
+    '/tournaments/:tournament?tab=matches',
+    '/admin/tournament?id=:tournament',
+    '/admin/tournaments/:tournament/team?id=:team',
+    '/admin/tournaments/:tournament/match?id=:match',
+    '/admin/tournaments/:tournament/schedule',
+  ],
+};
+
+export type Audience = keyof typeof pathsByAudience;
+
+export const screenSamples = Object.entries(pathsByAudience).flatMap(([audience, paths]) =>
+  paths.map((path) => ({ audience: audience as Audience, path })),
+);
