@@ -54,6 +54,7 @@ export const metrics = {
   columnWidth: 500,
   wideColumnWidth: 960,
   screenMargin: 15,
+  contentTopPadding: 4,
   cardRadius: 20,
   cardPadding: 16,
   cardGap: 20,

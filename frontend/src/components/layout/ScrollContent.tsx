@@ -8,7 +8,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { KeyboardAwareScrollView } from './keyboard';
 
 const styles = StyleSheet.create({
-  content: { gap: metrics.cardGap, paddingTop: 4 },
+  content: { gap: metrics.cardGap, paddingTop: metrics.contentTopPadding },
   centered: { flexGrow: 1, justifyContent: 'center', paddingTop: metrics.screenMargin },
 });
 

@@ -12,6 +12,8 @@ interface CardProps extends Pick<
 > {
   title?: string;
   gap?: number;
+  /** Continues the bar of a `Screen` with `hasSolidBar`, as its first card. */
+  isJoined?: boolean;
   /** Makes the whole card one control; it must then contain no other. */
   onPress?: () => void;
 }
@@ -23,10 +25,17 @@ const useStyles = createStyles((colors) => ({
     padding: metrics.cardPadding,
     boxShadow: metrics.shadow,
   },
+  joined: {
+    marginTop: -metrics.contentTopPadding,
+    marginHorizontal: -metrics.screenMargin,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
 }));
 
-export function Card({ title, gap = 12, onPress, style, children, ...props }: CardProps) {
-  const cardStyle = [useStyles().card, { gap }, style];
+export function Card({ title, gap = 12, isJoined, onPress, style, children, ...props }: CardProps) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, isJoined && styles.joined, { gap }, style];
   const content = (
     <>
       {title !== undefined && (

@@ -73,7 +73,7 @@ function getCellPadding(index: number, columnCount: number, gap: number) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 12, paddingTop: 4, paddingBottom: 14 },
+  header: { gap: 12, paddingTop: metrics.contentTopPadding, paddingBottom: 14 },
   emptyHeader: { paddingBottom: 0 },
 });
 
