@@ -29,7 +29,7 @@ export const accountErrorStatuses = {
   last_admin: 409,
 } as const;
 
-export const emailCodeSchema = z.string().trim().length(EMAIL_CODE_LENGTH).regex(/^\d+$/);
+const emailCodeSchema = z.string().trim().length(EMAIL_CODE_LENGTH).regex(/^\d+$/);
 
 /** The data that an administrator reviews. */
 export const applicationSchema = z.object({

@@ -11,6 +11,9 @@ import { waitUntil } from './wait-until';
 
 const STARTUP_TIMEOUT_MS = 60_000;
 
+// The same as in `npm start`.
+const NODE_OPTIONS = ['--max-old-space-size=512', '--import', import.meta.resolve('tsx')];
+
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
@@ -25,15 +28,11 @@ export function spawnEntryPoint(
   settings: Environment,
   commandArguments: string[] = [],
 ) {
-  return spawn(
-    process.execPath,
-    ['--import', import.meta.resolve('tsx'), fileURLToPath(moduleUrl), ...commandArguments],
-    {
-      cwd: tmpdir(),
-      env: settings as NodeJS.ProcessEnv,
-      stdio: ['pipe', 'ignore', 'pipe'],
-    },
-  );
+  return spawn(process.execPath, [...NODE_OPTIONS, fileURLToPath(moduleUrl), ...commandArguments], {
+    cwd: tmpdir(),
+    env: settings as NodeJS.ProcessEnv,
+    stdio: ['pipe', 'ignore', 'pipe'],
+  });
 }
 
 /** Starts the production entry point, which needs the web build, and waits until it is healthy. */

@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { StartupError } from '#startup';
 
 /** Inclusive at both ends, as in HTTP. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

@@ -10,7 +10,7 @@ const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 const INVALID_TOKEN_PATTERN =
   /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|not-registered|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
 
-export interface PushFailure {
+interface PushFailure {
   token: string;
   isTokenInvalid: boolean;
 }

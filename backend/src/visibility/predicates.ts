@@ -5,7 +5,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 export type UserIdOperand = string | Expression<string>;
 
 /** True unless `viewerId` and the user in `userIdColumn` have a block in either direction. */
-export function isNotBlocked(viewerId: UserIdOperand, userIdColumn: string): RawBuilder<boolean> {
+function isNotBlocked(viewerId: UserIdOperand, userIdColumn: string): RawBuilder<boolean> {
   // The array does not depend on the row, so PostgreSQL computes it once per query.
   return sql`${sql.ref(userIdColumn)} <> all (array(
     select blocked_id from blocks where blocker_id = ${viewerId}

@@ -9,7 +9,7 @@ export interface Entity {
 /** The name of a table in the cache, typed with its row. */
 export type EntityType<E extends Entity> = string & { readonly entity?: E };
 
-export interface QueryResult {
+interface QueryResult {
   /** A response that is cached whole. */
   value?: unknown;
   /** A response that is cached as entities. */

@@ -10,7 +10,7 @@ import { buildSearchColumns, SEARCHED_FIELDS } from '#modules/members/search-doc
 
 export type UserRow = Omit<User, 'photoUrl'>;
 
-export const userColumns = [
+const userColumns = [
   'users.id',
   'users.email',
   'users.isEmailConfirmed',
