@@ -1,11 +1,8 @@
-import type { PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 
-export function ModalLayer({
-  label,
-  onClose,
-  children,
-}: PropsWithChildren<{ label: string; onClose: () => void }>) {
+import type { ModalLayerProps } from './modal-layer-props';
+
+export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
   return (
     <Modal
       aria-label={label}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,12 +6,11 @@ import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { metrics } from '@/constants/theme';
 import { createStyles } from '@/contexts/theme';
 
+import type { ModalLayerProps } from './modal-layer-props';
 import { ModalLayer } from './ModalLayer';
 
-interface OverlayProps extends PropsWithChildren {
-  label: string;
+interface OverlayProps extends ModalLayerProps {
   position: 'center' | 'bottom';
-  onClose: () => void;
 }
 
 const useStyles = createStyles((colors) => ({
