@@ -33,7 +33,7 @@ export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
   }
 
   return (
-    <Card role="article" gap={10}>
+    <Card role="article" gap={10} isJoined={isDetail}>
       <AuthorRow
         content={post}
         menuLabel="Opciones de la publicación"

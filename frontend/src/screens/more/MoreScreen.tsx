@@ -5,14 +5,13 @@ import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { MemberHeadline } from '@/components/members/MemberHeadline';
+import { HeadlineRow } from '@/components/members/HeadlineRow';
 import { useWaitingWork } from '@/components/more/useWaitingWork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectSheet } from '@/components/ui/SelectSheet';
-import { Row } from '@/components/ui/Stack';
 import { useCurrentUser, useIsAdmin } from '@/store/session';
 import { type Appearance, useSettingsStore } from '@/store/settings';
 
@@ -35,8 +34,7 @@ export function MoreScreen() {
       <ScrollContent>
         <TabHeader title="Más" />
         <Card>
-          <Row>
-            <MemberHeadline member={user} details={['Ver y editar mi perfil']} />
+          <HeadlineRow member={user} details={['Ver y editar mi perfil']}>
             {user.memberNumber !== null && (
               <Button
                 label="Credencial"
@@ -45,7 +43,7 @@ export function MoreScreen() {
                 onPress={() => navigation.navigate('Credential')}
               />
             )}
-          </Row>
+          </HeadlineRow>
         </Card>
         <Card title="Comunidad" gap={0}>
           <MenuRow icon="image" label="Galería" onPress={() => navigation.navigate('Albums')} />
