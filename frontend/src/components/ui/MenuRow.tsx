@@ -63,6 +63,7 @@ export function MenuRow({
               {value}
             </Text>
           )}
+          {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
         </Row>
         {description !== undefined && (
           <Text variant="caption" color="secondaryText">
@@ -70,7 +71,6 @@ export function MenuRow({
           </Text>
         )}
       </Column>
-      {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
       {hasChevron && <Icon name="chevron-right" size={16} color="secondaryText" />}
     </Touchable>
   );
