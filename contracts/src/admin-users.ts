@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema } from './common';
+import {
+  createFilterSchema,
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common';
 import type { Endpoints } from './endpoint';
 import { recordMatchSchema } from './student-records';
 import { createParagraphSchema, storableStringSchema } from './text';
@@ -19,8 +25,8 @@ const managedUserSchema = userSchema.extend({
 export type ManagedUser = z.infer<typeof managedUserSchema>;
 
 const userFiltersSchema = z.object({
-  status: userStatusSchema.optional(),
-  role: userRoleSchema.optional(),
+  status: createFilterSchema(userStatusSchema),
+  role: createFilterSchema(userRoleSchema),
   /** A name, the start of an e-mail address, a class year, a member number or a student id. */
   q: storableStringSchema.trim().max(254).optional(),
   hasChangeRequest: z.stringbool().optional(),

@@ -27,6 +27,16 @@ export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN);
 /** An instant in a response: documented as ISO 8601 without validating it on every read. */
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
+/** A query parameter that counts as absent when it is empty. */
+export function createFilterSchema<Schema extends z.ZodType>(schema: Schema) {
+  return z
+    .preprocess(
+      (value: z.input<Schema> | '') => (value === '' ? undefined : value),
+      schema.optional(),
+    )
+    .optional();
+}
+
 export const pageQuerySchema = z.object({ cursor: z.string().max(2000).optional() });
 
 export interface Page<Item> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPageSchema, idParamsSchema, pageQuerySchema } from './common';
+import { createFilterSchema, createPageSchema, idParamsSchema, pageQuerySchema } from './common';
 import { countrySchema } from './countries';
 import type { Endpoints } from './endpoint';
 import { gradYearQuerySchema, memberSummarySchema } from './users';
@@ -33,16 +33,6 @@ const profileSchema = memberSchema.extend({
   mutualConnectionCount: z.number(),
 });
 export type Profile = z.infer<typeof profileSchema>;
-
-/** A query parameter that counts as absent when it is empty. */
-function createFilterSchema<Schema extends z.ZodType>(schema: Schema) {
-  return z
-    .preprocess(
-      (value: z.input<Schema> | '') => (value === '' ? undefined : value),
-      schema.optional(),
-    )
-    .optional();
-}
 
 export const searchQuerySchema = pageQuerySchema.extend({ q: z.string().max(200).optional() });
 

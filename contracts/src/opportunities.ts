@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   dateSchema,
   describeRule,
@@ -59,11 +60,11 @@ const opportunitySchema = z.object({
 export type Opportunity = z.infer<typeof opportunitySchema>;
 
 const opportunityFilterSchema = pageQuerySchema.extend({
-  type: opportunityTypeSchema.optional(),
+  type: createFilterSchema(opportunityTypeSchema),
   /** Compared without accents, case or punctuation. */
-  city: z.string().max(200).optional(),
+  city: createFilterSchema(z.string().max(200)),
   /** `current`: only unexpired ones. `own`: only the caller's, also expired. Without it, both. */
-  scope: z.enum(['current', 'own']).optional(),
+  scope: createFilterSchema(z.enum(['current', 'own'])),
 });
 export type OpportunityFilter = z.output<typeof opportunityFilterSchema>;
 

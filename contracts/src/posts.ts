@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   describeRule,
   idParamsSchema,
@@ -102,9 +103,9 @@ const commentSchema = z.object({
 export type Comment = z.infer<typeof commentSchema>;
 
 const feedQuerySchema = pageQuerySchema.extend({
-  tournamentId: idSchema.optional(),
+  tournamentId: createFilterSchema(idSchema),
   /** Only posts by members of this class. */
-  gradYear: gradYearQuerySchema.optional(),
+  gradYear: createFilterSchema(gradYearQuerySchema),
 });
 export type FeedQuery = z.output<typeof feedQuerySchema>;
 
