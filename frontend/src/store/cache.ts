@@ -1,6 +1,7 @@
 // The normalized cache: each entity is stored once by id, and a list holds only ids.
 import type { Endpoint } from '@reencuentro/contracts/endpoint';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 export interface Entity {
   id: string;
@@ -107,7 +108,10 @@ export function patchEntity<E extends Entity>(
   getChanges: (entity: E) => Partial<E>,
 ): void {
   const entity = getEntity(type, id);
-  if (entity) putEntity(type, { ...entity, ...getChanges(entity) });
+  if (!entity) return;
+  const patchedEntity = { ...entity, ...getChanges(entity) };
+  // Confirming an optimistic change renders nothing.
+  putEntity(type, shallow(entity, patchedEntity) ? entity : patchedEntity);
 }
 
 /** Removes an entity from the cache and from every list. */
