@@ -136,3 +136,12 @@ test('signing out ends the session and clears the cached data', async ({ server,
     .not.toMatch(new RegExp(`Solo para exalumnos|${member.email}|${member.token}`));
   expect((await member.request('GET', '/me')).status).toBe(401);
 });
+
+test('an on-demand screen replaces its skeleton on a slow device', async ({ openApp }) => {
+  const page = await openApp(null);
+  await getButton(page, 'Crear cuenta').waitFor();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await getButton(page, 'Crear cuenta').click();
+  await expect(getField(page, 'Nombre completo')).toBeVisible();
+});

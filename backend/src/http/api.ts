@@ -84,6 +84,13 @@ function registerRoute(
 
 export function registerApi(api: FastifyInstance, context: AppContext, routes: Route[]): void {
   api.register(multipart);
+  // Scripts often send this content type on calls that have no body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
   api.setValidatorCompiler(compileValidator);
   // Parsing drops every key that the contract does not list, so a wide row cannot leak.
   api.setSerializerCompiler<z.ZodType>(

@@ -32,3 +32,11 @@ export function isContentVisible(
 ): RawBuilder<boolean> {
   return sql`(${isNotHidden(contentAlias)} and ${isMemberVisible(viewerId, authorAlias)})`;
 }
+
+/** The `notifications` row is not hidden, and its actor, if it has one, is visible. */
+export function isNotificationVisible(viewerId: UserIdOperand): RawBuilder<boolean> {
+  // A scalar subquery looks up each actor by key, where a join may hash every user.
+  return sql`(${isNotHidden('notifications')} and (notifications.actor_id is null or (
+    select ${isMemberVisible(viewerId, 'actor')} from users as actor where actor.id = notifications.actor_id
+  )))`;
+}

@@ -11,6 +11,7 @@ import type { PushPermission } from '@/services/types';
 
 import { defineEntityType, invalidateQueries, patchEntity } from './cache';
 import { getSessionToken } from './session';
+import { refreshCurrentUser } from './session-actions';
 
 export const notificationEntity = defineEntityType<AppNotification>('notification');
 
@@ -30,6 +31,8 @@ export async function refreshUnreadCount(): Promise<number> {
   const previousCount = useNotificationStore.getState().unreadCount ?? unreadCount;
   useNotificationStore.setState({ unreadCount });
   if (unreadCount !== previousCount) invalidateQueries(notificationEndpoints.listNotifications);
+  // A new notification may announce a changed role, name or class year.
+  if (unreadCount > previousCount) refreshCurrentUser().catch(() => undefined);
   return unreadCount - previousCount;
 }
 

@@ -103,7 +103,7 @@ test('POST /auth/login returns 401 ten times and then 429', async ({ server }) =
 
 test('POST /auth/logout ends the session', async ({ server }) => {
   const member = await createApprovedMember(server);
-  await member.call('POST', '/auth/logout');
+  await member.call('POST', '/auth/logout', undefined, { 'content-type': 'application/json' });
   expect((await member.request('GET', '/me')).status).toBe(401);
 });
 

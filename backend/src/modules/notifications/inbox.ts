@@ -3,7 +3,7 @@ import type { AppNotification } from '@reencuentro/contracts/notifications';
 
 import type { ViewerContext } from '#context';
 import { fetchPage, type Keyset } from '#http/pagination';
-import { isMemberVisible, isNotHidden } from '#visibility/predicates';
+import { isNotificationVisible } from '#visibility/predicates';
 
 const newestFirst: Keyset<'createdAt' | 'id'> = {
   direction: 'desc',
@@ -17,10 +17,8 @@ function selectVisibleNotifications({ database, viewer }: ViewerContext) {
   return database
     .selectFrom('notificationRecipients as recipient')
     .innerJoin('notifications', 'notifications.id', 'recipient.notificationId')
-    .leftJoin('users as actor', 'actor.id', 'notifications.actorId')
     .where('recipient.userId', '=', viewer.id)
-    .where(isNotHidden('notifications'))
-    .where((eb) => eb.or([eb('actor.id', 'is', null), isMemberVisible(viewer.id, 'actor')]));
+    .where(isNotificationVisible(viewer.id));
 }
 
 export function listNotifications(

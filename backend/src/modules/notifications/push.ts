@@ -5,7 +5,7 @@ import type { Database } from '#adapters/database/connection';
 import { enqueueJob, type Job } from '#adapters/job-queue';
 import { MAX_TOKENS_PER_PUSH } from '#adapters/push-sender';
 import { runInTransaction, type ViewerContext } from '#context';
-import { isMemberVisible, isNotHidden } from '#visibility/predicates';
+import { isNotificationVisible } from '#visibility/predicates';
 
 /** Takes the token from any other session, so that a shared phone gets only its current user's pushes. */
 export function savePushToken(
@@ -27,7 +27,6 @@ function selectDevices(database: Database, notificationId: string) {
   return (
     database
       .selectFrom('notifications')
-      .leftJoin('users as actor', 'actor.id', 'notifications.actorId')
       .crossJoin('users')
       .innerJoin('sessions', 'sessions.userId', 'users.id')
       .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
@@ -38,10 +37,8 @@ function selectDevices(database: Database, notificationId: string) {
       )
       .select('pushTokens.sessionId')
       .where('notifications.id', '=', notificationId)
-      .where(isNotHidden('notifications'))
-      .where((eb) =>
-        eb.or([eb('actor.id', 'is', null), isMemberVisible(eb.ref('users.id'), 'actor')]),
-      )
+      .where(isNotificationVisible(sql.ref('users.id')))
+
       // Not a join: a new notification has no statistics, and each batch would walk all its recipients.
       .where(
         sql<boolean>`(select read_at is null from notification_recipients where notification_id = notifications.id and user_id = users.id)`,

@@ -32,11 +32,11 @@ const styles = StyleSheet.create({
   badgeLabel: { flexShrink: 1 },
 });
 
-export function openProfile(id: string): void {
+function openProfile(id: string): void {
   openPath(buildPath(linkPaths.member, { id }));
 }
 
-export function OfficeBadge() {
+function OfficeBadge() {
   return (
     <Row gap={4}>
       <Icon name="verified" size={13} color="primaryText" />

@@ -1,13 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
-
 import { metrics } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
 import { Card } from './Card';
+import { Shimmer } from './Shimmer';
 import { Column, Row } from './Stack';
-
-const Shimmer = createShimmerPlaceholder(LinearGradient);
 
 export function Skeleton({
   width,

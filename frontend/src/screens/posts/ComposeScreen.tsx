@@ -34,8 +34,11 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
   const draft = useDraft(draftKey);
   const inputRef = useRef<NativeTextInput>(null);
   const [mentionQuery, setMentionQuery] = useState<MentionQuery>();
-  // Controlled only to put the caret after an inserted mention.
-  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  // Controlled only to put the caret after a restored draft or an inserted mention.
+  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({
+    start: draft.text.length,
+    end: draft.text.length,
+  });
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = showsErrors ? getDraftErrors(draft) : {};
   const hasContent = draft.text !== '' || draft.attachments.length > 0 || draft.poll !== undefined;
