@@ -39,6 +39,8 @@ async function createApp(context: AppContext, { webDirectory, corsOrigins }: Ser
     loggerInstance: context.logger as FastifyBaseLogger,
     // Fastify's own request log holds the URL, which may carry a signature or a credential code.
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line, which is not worth a child logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.TRUST_PROXY,
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: handleError,

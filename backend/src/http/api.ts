@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import type { AccessPolicy, Endpoint } from '@reencuentro/contracts/endpoint';
 import { errorBodySchema } from '@reencuentro/contracts/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { AppContext, Viewer } from '#context';
 
@@ -93,11 +93,10 @@ export function registerApi(api: FastifyInstance, context: AppContext, routes: R
   );
   api.setValidatorCompiler(compileValidator);
   // Parsing drops every key that the contract does not list, so a wide row cannot leak.
-  api.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (data) => JSON.stringify(compiledSchema.parse(data));
+  });
   api.decorateRequest('viewer', null);
   api.addHook('onRequest', (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

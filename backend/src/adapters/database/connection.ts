@@ -60,8 +60,7 @@ export async function connectClient(connectionString: string): Promise<pg.Client
   }
 }
 
-async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect();
+function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   const runQuery = (text: string, values: unknown[]) =>
     client.query({ text, values, name: statementNames.get(text) });
   // Kysely's second overload of `query` takes a cursor, which this dialect is not configured with.
@@ -69,6 +68,16 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     query: runQuery as unknown as PostgresPoolClient['query'],
     release: (shouldDestroy) => client.release(shouldDestroy),
   };
+}
+
+// Kysely sets up a connection for each new client object, so each wrapper is reused.
+const wrappedClients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  let wrappedClient = wrappedClients.get(client);
+  if (!wrappedClient) wrappedClients.set(client, (wrappedClient = wrapClient(client)));
+  return wrappedClient;
 }
 
 export function createDatabase(pool: pg.Pool): Database {

@@ -27,5 +27,5 @@ export function addAuthorPhotoUrl<Row extends { author: MemberSummaryRow }>(
   context: SigningContext,
   row: Row,
 ): Row & { author: MemberSummary } {
-  return { ...row, author: addPhotoUrl(context, row.author) };
+  return Object.assign(row, { author: addPhotoUrl(context, row.author) });
 }

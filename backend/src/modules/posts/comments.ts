@@ -11,7 +11,7 @@ import { addAuthorPhotoUrl, selectMemberSummary } from '#modules/members/summary
 import { notifyMembers } from '#modules/notifications/delivery';
 import { isContentVisible, type UserIdOperand } from '#visibility/predicates';
 
-import { lockPost, type PostPlaceholders } from './queries';
+import { lockPost, type PostPlaceholders, selectVisiblePosts } from './queries';
 import { getPostAuthorId } from './service';
 
 function selectComments(database: Database, viewerId: UserIdOperand) {
@@ -32,7 +32,17 @@ function selectComments(database: Database, viewerId: UserIdOperand) {
 const selectCommentPage = preparePagedQuery(
   createChronologicalKeyset('comments', 'asc'),
   (database, { viewerId, postId }: PostPlaceholders, limitToPage) =>
-    limitToPage(selectComments(database, viewerId).where('postId', '=', postId)),
+    limitToPage(
+      selectComments(database, viewerId)
+        .where('postId', '=', postId)
+        .where((eb) =>
+          eb.exists(
+            selectVisiblePosts(database, viewerId)
+              .select('posts.id')
+              .where('posts.id', '=', postId),
+          ),
+        ),
+    ),
 );
 
 export async function listComments(
@@ -40,12 +50,13 @@ export async function listComments(
   postId: string,
   cursor?: string,
 ): Promise<Page<Comment>> {
-  await getPostAuthorId(context, postId);
   const page = await selectCommentPage(
     context.database,
     { viewerId: context.viewer.id, postId },
     cursor,
   );
+  // Tells a post without comments from one that is not visible.
+  if (page.items.length === 0) await getPostAuthorId(context, postId);
   return mapPage(page, (row) => addAuthorPhotoUrl(context, row));
 }
 
