@@ -15,6 +15,8 @@ import { auditRoute } from '#modules/audit-log/recording';
 import { serverModules } from '#modules/index';
 import { StartupError } from '#startup';
 
+// Frees the files of an upload or a download whose phone has lost its signal.
+const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
 const MAX_JSON_BYTES = 256 * 1024;
 
 export interface ServerOptions {
@@ -42,6 +44,7 @@ async function createApp(context: AppContext, { webDirectory, corsOrigins }: Ser
     // A request logs one line, which is not worth a child logger of its own.
     childLoggerFactory: (logger) => logger,
     trustProxy: config.TRUST_PROXY,
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: handleError,
   });

@@ -86,7 +86,9 @@ export async function sendRequest<Output>(
     return response.data;
   } catch (cause) {
     const error = convertToRequestError(cause);
-    if (error.code === 'offline') setIsOffline(true);
+    // A server that cannot answer reads is as good as unreachable.
+    const isReadOutage = error.code === 'service_unavailable' && endpoint.method === 'GET';
+    if (error.code === 'offline' || isReadOutage) setIsOffline(true);
     // A late response to an earlier session must not affect the current one.
     if (error.body && token && token === getSessionToken()) applySessionError(error.body);
     throw error;

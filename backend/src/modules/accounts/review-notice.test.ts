@@ -8,7 +8,7 @@ test('registrations record the terms and give administrators one notice an hour'
 }) => {
   const admin = await createAdministrator(server);
   const member = await createApprovedMember(server);
-  const register = (index) =>
+  const registerApplicant = (index) =>
     server.anonymous.call('POST', '/auth/register', {
       fullName: 'Elena Ríos',
       email: `elena${index}@example.com`,
@@ -25,9 +25,9 @@ test('registrations record the terms and give administrators one notice an hour'
       .map(({ body }) => body);
   }
 
-  await register(0);
+  await registerApplicant(0);
   expect(await listNotices(admin)).toEqual(['Tienes 1 solicitud de ingreso.']);
-  await Promise.all([1, 2, 3, 4].map(register));
+  await Promise.all([1, 2, 3, 4].map(registerApplicant));
   await member.call('PATCH', '/me', { gradYear: 2006 });
   expect(await listNotices(admin)).toEqual(['Tienes 1 solicitud de ingreso.']);
 

@@ -4,19 +4,13 @@ import { sql } from 'kysely';
 
 import type { Database } from '#adapters/database/connection';
 import type { ViewerContext } from '#context';
-import { fetchPage, type Keyset, mapPage } from '#http/pagination';
+import { createAlphabeticalKeyset, fetchPage, mapPage } from '#http/pagination';
 import { type Perspective, selectConnectionState } from '#modules/connections/state';
 import { isMemberVisible } from '#visibility/predicates';
 
 import { addPhotoUrl } from './summary';
 
-const alphabetical: Keyset<'sortName' | 'id'> = {
-  direction: 'asc',
-  columns: [
-    { column: 'users.sortName', field: 'sortName', type: 'text' },
-    { column: 'users.id', field: 'id', type: 'uuid' },
-  ],
-};
+const alphabetical = createAlphabeticalKeyset('users');
 
 /** Directory rows with their connection to the viewer. The caller restricts them to visible members. */
 export function selectMembers(database: Database, perspective: Perspective) {

@@ -2,7 +2,7 @@ import type { Match, MatchStage, MatchStatus } from '@reencuentro/contracts/matc
 import type { TournamentStatus } from '@reencuentro/contracts/tournaments';
 
 export const tournamentStatusLabels: Record<TournamentStatus, string> = {
-  upcoming: 'Próximamente',
+  upcoming: 'Por comenzar',
   active: 'En curso',
   finished: 'Finalizado',
 };

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { AccessLayout } from '@/components/accounts/AccessLayout';
 import { confirmSignOut } from '@/components/accounts/confirm-sign-out';
@@ -9,6 +10,8 @@ import { LabeledValues } from '@/components/ui/LabeledValues';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Column, Row } from '@/components/ui/Stack';
 import type { ScreenProps } from '@/navigation/types';
+import { requestPushPermission } from '@/store/notification-delivery';
+import { useNotificationStore } from '@/store/notifications';
 import { useCurrentUser } from '@/store/session';
 import { refreshCurrentUser } from '@/store/session-actions';
 import { formatLocation } from '@/utils/text';
@@ -17,6 +20,9 @@ const STATUS_POLL_INTERVAL_MS = 4000;
 
 export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
   const user = useCurrentUser();
+  // A browser gets no remote push.
+  const canRequestPush =
+    useNotificationStore((state) => state.permission === 'undetermined') && Platform.OS !== 'web';
   const isRejected = user.status === 'rejected';
 
   useEffect(() => {
@@ -62,6 +68,9 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
         onPress={() => navigation.navigate('EditApplication')}
       />
       <Column>
+        {canRequestPush && (
+          <MenuRow icon="bell" label="Avisarme cuando la revisen" onPress={requestPushPermission} />
+        )}
         <MenuRow
           icon="lock"
           label="Privacidad y cuenta"
