@@ -38,7 +38,6 @@ function selectDevices(database: Database, notificationId: string) {
       .select('pushTokens.sessionId')
       .where('notifications.id', '=', notificationId)
       .where(isNotificationVisible(sql.ref('users.id')))
-
       // Not a join: a new notification has no statistics, and each batch would walk all its recipients.
       .where(
         sql<boolean>`(select read_at is null from notification_recipients where notification_id = notifications.id and user_id = users.id)`,

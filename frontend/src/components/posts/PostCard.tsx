@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@reencuentro/contracts/posts';
+import { memo } from 'react';
 
 import { useModerationMenu } from '@/components/moderation/useModerationMenu';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +21,23 @@ interface PostCardProps {
   /** Defaults to opening the post. */
   onCommentPress?: () => void;
 }
+
+function PostContent({ post, isDetail }: PostCardProps) {
+  return (
+    <>
+      <PostText post={post} isTruncated={!isDetail} />
+      {post.mediaType === 'video' ? <PostVideo post={post} /> : <PostPhotos post={post} />}
+      {post.poll && <PollView postId={post.id} poll={post.poll} />}
+    </>
+  );
+}
+
+// A like keeps these fields' identity, while every server response replaces them.
+const MemoizedPostContent = memo(
+  PostContent,
+  ({ post: previousPost }, { post }) =>
+    previousPost.media === post.media && previousPost.poll === post.poll,
+);
 
 export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
   const navigation = useNavigation();
@@ -52,9 +70,7 @@ export function PostCard({ post, isDetail, onCommentPress }: PostCardProps) {
           ...moderation.menuItems,
         ]}
       />
-      <PostText post={post} isTruncated={!isDetail} />
-      {post.mediaType === 'video' ? <PostVideo post={post} /> : <PostPhotos post={post} />}
-      {post.poll && <PollView postId={post.id} poll={post.poll} />}
+      <MemoizedPostContent post={post} isDetail={isDetail} />
       <PostActions
         post={post}
         onCommentPress={onCommentPress ?? (() => navigation.navigate('Post', { id: post.id }))}
