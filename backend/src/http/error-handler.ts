@@ -21,20 +21,20 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal_error', 'internal server error');
 }
 
-export function handleError(
-  error: FastifyError | ApiError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { code, message, details } = convertToApiError(error);
-  const statusCode = errorStatuses[code];
-  if (statusCode >= 500) {
-    request.log.error(
-      { err: details.cause ?? error, route: request.routeOptions.url },
-      'request failed',
-    );
-  }
-  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  const body: ErrorBody = { code, message, fields: details.fields, status: details.status };
-  reply.status(statusCode).type('application/json').send(body);
+/** Classifies and logs an error and sets the response's status; `sendBody` chooses its format. */
+export function createErrorHandler(sendBody: (error: ApiError, reply: FastifyReply) => void) {
+  return (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void => {
+    const apiError = convertToApiError(error);
+    const { cause = error, retryAfterSeconds } = apiError.details;
+    const statusCode = errorStatuses[apiError.code];
+    if (statusCode >= 500)
+      request.log.error({ err: cause, route: request.routeOptions.url }, 'request failed');
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    sendBody(apiError, reply.status(statusCode));
+  };
 }
+
+export const handleError = createErrorHandler(({ code, message, details }, reply) => {
+  const body: ErrorBody = { code, message, fields: details.fields, status: details.status };
+  reply.type('application/json').send(body);
+});

@@ -7,7 +7,7 @@ test('the deletion page explains each refusal in Spanish', async ({ server }) =>
   const wrongLogin = new URLSearchParams({ email, password: 'incorrecta' });
   const submissions = [
     [new URLSearchParams({ email: '"><script>', password }), 400, 'Escribe el correo'],
-    [new Blob(['<a/>'], { type: 'application/xml' }), 400, 'Escribe el correo'],
+    [new Blob(['<a/>'], { type: 'application/xml' }), 415, 'Escribe el correo'],
     [new URLSearchParams({ email, password }), 409, 'única cuenta de administración'],
     ...Array(10).fill([wrongLogin, 401, `value="${email}"`]),
     [wrongLogin, 429, 'Demasiados intentos'],

@@ -2,12 +2,13 @@
 import formBody from '@fastify/formbody';
 import { DELETION_CONSEQUENCES } from '@reencuentro/contracts/account-data';
 import { loginSchema } from '@reencuentro/contracts/accounts';
-import { type ErrorCode, errorStatuses } from '@reencuentro/contracts/errors';
+import type { ErrorCode } from '@reencuentro/contracts/errors';
 import { serverPaths } from '@reencuentro/contracts/links';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import type { AppContext } from '#context';
 import { ApiError } from '#http/api-error';
+import { createErrorHandler } from '#http/error-handler';
 import { type Html, html } from '#http/html-page';
 import type { RateLimit } from '#http/rate-limits';
 import { sendPublicPage } from '#modules/public-pages/layout';
@@ -20,8 +21,12 @@ const SUBMISSION_LIMIT: RateLimit = {
   windowSeconds: 15 * 60,
 };
 
+const INVALID_FORM_MESSAGE = 'Escribe el correo y la contraseña de tu cuenta.';
+
 const errorMessages: Partial<Record<ErrorCode, string>> = {
-  invalid_input: 'Escribe el correo y la contraseña de tu cuenta.',
+  invalid_input: INVALID_FORM_MESSAGE,
+  payload_too_large: INVALID_FORM_MESSAGE,
+  unsupported_media_type: INVALID_FORM_MESSAGE,
   invalid_credentials: 'El correo o la contraseña no son correctos.',
   last_admin:
     'La tuya es la única cuenta de administración. Da ese rol a otra persona antes de eliminarla.',
@@ -68,19 +73,14 @@ export async function registerDeletionPage(
   }
 
   await scope.register(formBody);
-  scope.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    let code: ErrorCode = 'service_unavailable';
-    if (error instanceof ApiError) code = error.code;
-    else if (error.statusCode && error.statusCode < 500) code = 'invalid_input';
-    const message = errorMessages[code];
-    if (!message)
-      request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-    const email = loginSchema.pick({ email: true }).safeParse(request.body).data?.email;
-    return sendPage(
-      reply.status(errorStatuses[code]),
-      renderForm(email, message ?? 'No pudimos eliminar la cuenta. Inténtalo en unos minutos.'),
-    );
-  });
+  scope.setErrorHandler(
+    createErrorHandler(({ code }, reply) => {
+      const email = loginSchema.pick({ email: true }).safeParse(reply.request.body).data?.email;
+      const message =
+        errorMessages[code] ?? 'No pudimos eliminar la cuenta. Inténtalo en unos minutos.';
+      sendPage(reply, renderForm(email, message));
+    }),
+  );
   scope.get(serverPaths.deleteAccount, (_request, reply) => sendPage(reply, renderForm()));
   scope.post(serverPaths.deleteAccount, async ({ body, ip }, reply) => {
     await context.rateLimiter.consume(SUBMISSION_LIMIT, ip);

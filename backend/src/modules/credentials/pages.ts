@@ -8,7 +8,7 @@ import { serverPaths } from '@reencuentro/contracts/links';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import type { AppContext } from '#context';
-import { ApiError } from '#http/api-error';
+import { createErrorHandler } from '#http/error-handler';
 import { type Html, html, sendHtmlPage } from '#http/html-page';
 
 import { verifyCode } from './verification';
@@ -102,17 +102,13 @@ export function registerVerificationPages(scope: FastifyInstance, context: AppCo
   scope.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store').header('x-robots-tag', 'noindex');
   });
-  scope.setErrorHandler((error, request, reply) => {
-    if (error instanceof ApiError && error.code === 'rate_limited') {
-      reply.status(429).header('retry-after', error.details.retryAfterSeconds);
-    } else {
-      request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-      reply.status(503);
-    }
-    const title =
-      reply.statusCode === 429 ? 'Demasiados intentos' : 'No pudimos verificar el código';
-    return sendResult(reply, 'failure', title, html`<p>Vuelve a intentarlo en unos minutos.</p>`);
-  });
+  scope.setErrorHandler(
+    createErrorHandler(({ code }, reply) => {
+      const title =
+        code === 'rate_limited' ? 'Demasiados intentos' : 'No pudimos verificar el código';
+      sendResult(reply, 'failure', title, html`<p>Vuelve a intentarlo en unos minutos.</p>`);
+    }),
+  );
   scope.get<{ Querystring: { code?: unknown } }>(serverPaths.verify, ({ query }, reply) =>
     sendVerification(reply, query.code),
   );
