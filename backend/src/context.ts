@@ -24,6 +24,8 @@ export interface Dependencies {
 export interface AppContext extends Dependencies {
   database: Database;
   rateLimiter: RateLimiter;
+  /** The last step of each transaction that `runInTransaction` opens; it gets the operation's result. */
+  beforeCommit?: (transaction: Database, result: unknown) => Promise<void>;
 }
 
 export interface Viewer {
@@ -42,10 +44,14 @@ export interface ViewerContext extends AppContext {
 }
 
 /** Runs `operation` with a context whose `database` is a transaction, joining an open one. */
-export function runInTransaction<Context extends Pick<AppContext, 'database'>, Result>(
-  context: Context,
-  operation: (context: Context) => Promise<Result>,
-): Promise<Result> {
+export function runInTransaction<
+  Context extends Pick<AppContext, 'database' | 'beforeCommit'>,
+  Result,
+>(context: Context, operation: (context: Context) => Promise<Result>): Promise<Result> {
   if (context.database.isTransaction) return operation(context);
-  return context.database.transaction().execute((database) => operation({ ...context, database }));
+  return context.database.transaction().execute(async (database) => {
+    const result = await operation({ ...context, database });
+    await context.beforeCommit?.(database, result);
+    return result;
+  });
 }

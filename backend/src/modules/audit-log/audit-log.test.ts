@@ -3,8 +3,11 @@ import {
   createApplicant,
   createApprovedMember,
 } from '@reencuentro/dev/testing/accounts';
+import { createTestEvent } from '@reencuentro/dev/testing/events';
+import { publishOpportunity } from '@reencuentro/dev/testing/opportunities';
 import { importRecords } from '@reencuentro/dev/testing/student-records';
 import { test } from '@reencuentro/dev/testing/vitest';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 
 import { getActionLabel } from './labels';
@@ -30,7 +33,7 @@ test('successful writes and exports are logged; reads, previews and failures are
   await admin.call('PUT', `/events/${id}/check-ins/${member.id}`, { isWalkIn: true });
   await admin.call('GET', `/events/${id}/guests`);
   await admin.call('GET', `/events/${id}/guests.csv`);
-  await admin.call('DELETE', `/events/${id}`);
+  await admin.call('DELETE', `/events/${id}`, { targetType: 'user', targetId: member.id });
   await admin.request('POST', `/admin/users/${member.id}/approve`);
   for (const dryRun of ['true', 'false'])
     await importRecords(admin, 'Nombre;Promoción\nAna Soto;2005', {
@@ -39,6 +42,8 @@ test('successful writes and exports are logged; reads, previews and failures are
     });
   const post = await member.call('POST', '/posts', { text: 'Hola' });
   await admin.call('POST', '/admin/content/hide', { targetType: 'post', targetId: post.id });
+  for (const author of [admin, member])
+    await author.call('DELETE', `/opportunities/${(await publishOpportunity(author)).id}`);
 
   expect(await listLabels(admin)).toEqual([
     ['Creó un evento', 'Cena anual'],
@@ -47,7 +52,38 @@ test('successful writes and exports are logged; reads, previews and failures are
     ['Eliminó un evento', 'Cena anual'],
     ['Importó un archivo al padrón', 'padrón.csv'],
     ['Ocultó una publicación', 'Ana Pérez'],
+    ['Creó una oportunidad', 'Olga Lara'],
+    ['Eliminó una oportunidad', 'Olga Lara'],
   ]);
+  expect(await listLabels(admin, '')).toEqual(await listLabels(admin));
+});
+
+test('an action whose entry cannot be written has no effect', async ({
+  server,
+  onTestFinished,
+}) => {
+  const [admin, applicant] = await Promise.all([
+    createAdministrator(server),
+    createApplicant(server),
+  ]);
+  const eventPath = `/events/${(await createTestEvent(admin)).id}`;
+  const alterEntries = (clause) =>
+    sql.raw(`alter table audit_entries ${clause}`).execute(server.database);
+  await alterEntries('add constraint refuse_inserts check (false) not valid');
+  onTestFinished(() => alterEntries('drop constraint refuse_inserts'));
+
+  for (const request of [
+    ['DELETE', eventPath],
+    ['POST', '/admin/users/approve', { applicants: [{ id: applicant.id }] }],
+    ['GET', '/admin/users.csv'],
+  ]) {
+    expect((await admin.request(...request)).body.code).toBe('internal_error');
+  }
+  expect((await importRecords(admin, 'Nombre;Promoción\nLuis Vera;2005')).status).toBe(500);
+
+  expect((await admin.request('GET', eventPath)).status).toBe(200);
+  expect((await applicant.call('GET', '/me')).status).toBe('pending');
+  expect(await admin.listAll('/admin/student-records?q=vera')).toEqual([]);
 });
 
 test('entries outlive a deleted actor and target and keep nothing of them', async ({ server }) => {

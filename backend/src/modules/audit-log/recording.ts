@@ -1,11 +1,12 @@
 // The one place that writes the audit log: the server wraps every route with `auditRoute`.
-import type { BulkApprovalResult } from '@reencuentro/contracts/admin-users';
 import type { CheckInResult } from '@reencuentro/contracts/check-ins';
 import type { Endpoint } from '@reencuentro/contracts/endpoint';
 import type { ImportOptions, ImportReport } from '@reencuentro/contracts/student-records';
+import type { User } from '@reencuentro/contracts/users';
 import type { FastifyRequest } from 'fastify';
 
-import type { ViewerContext } from '#context';
+import type { Database } from '#adapters/database/connection';
+import { runInTransaction, type ViewerContext } from '#context';
 import type { Route } from '#http/routes';
 
 import { findTarget, getTargetReference, type Target } from './targets';
@@ -17,14 +18,20 @@ function listCheckInTargets({ outcome, guest }: CheckInResult, event: Target): T
   return outcome === 'checked_in' ? [{ ...event, userId: guest.member.id }] : [];
 }
 
-/** The operations whose effect only their response tells. */
+/** The operations whose effect only their transaction's result tells. */
 const targetListers: Partial<Record<string, ListTargets>> = {
-  approveUsers: ({ approvedIds }: BulkApprovalResult) => approvedIds.map((userId) => ({ userId })),
-  importStudentRecords: ({ importId }: ImportReport, _target, { query }) =>
+  approveUsers: ({ id }: Pick<User, 'id'>) => [{ userId: id }],
+  importStudentRecords: ({ importId }: Pick<ImportReport, 'importId'>, _target, { query }) =>
     importId ? [{ title: (query as ImportOptions).fileName }] : [],
   checkInByCode: listCheckInTargets,
   checkInMember: listCheckInTargets,
 };
+
+/** These open their own transactions: one for each applicant, and one after the file has been parsed. */
+const OPERATIONS_WITH_OWN_TRANSACTIONS = ['approveUsers', 'importStudentRecords'];
+
+/** Any member may request these, but an administrator does so in the school's name. */
+const OFFICIAL_OPERATIONS = ['createOpportunity', 'updateOpportunity', 'deleteOpportunity'];
 
 /** A write or a file export that only administrators may request. */
 function isAdminAction({ access, method, contentType }: Endpoint): boolean {
@@ -40,7 +47,7 @@ async function insertEntries(
   if (targets.length === 0) return;
   // Null if the account was deleted during the request.
   const selectUserId = (id: string) =>
-    database.selectFrom('users').select('id').where('id', '=', id);
+    database.selectFrom('users').select('id').where('id', '=', id).forKeyShare();
   const entries = targets.map(({ userId, title }) => ({
     actorId: selectUserId(viewer.id),
     action: operationId,
@@ -54,29 +61,37 @@ async function insertEntries(
   await database.insertInto('auditEntries').values(entries).execute();
 }
 
+/** A write commits together with its entry, and a file is sent only after its entry is stored. */
 export function auditRoute(route: Route): Route {
   const { operationId, endpoint } = route;
-  if (!isAdminAction(endpoint)) return route;
+  if (!isAdminAction(endpoint) && !OFFICIAL_OPERATIONS.includes(operationId)) return route;
 
-  const handler: Route['handler'] = async (context, request, reply) => {
+  const handler: Route['handler'] = async (requestContext, request, reply) => {
+    const context = requestContext as ViewerContext;
+    const runAction = async (context: ViewerContext) => route.handler(context, request, reply);
+    if (context.viewer.role !== 'admin') return runAction(context);
+
     const { resource, id } = getTargetReference(endpoint, request);
     // Read first, since the action may delete the row.
     const existingTarget = await findTarget(context.database, { resource, id });
-    const result = await route.handler(context, request, reply);
 
-    try {
+    async function recordAction(database: Database, result: unknown): Promise<void> {
       const createdId = (result as { id?: string } | undefined)?.id;
-      const item = id
-        ? existingTarget
-        : await findTarget(context.database, { resource, id: createdId });
+      const item = id ? existingTarget : await findTarget(database, { resource, id: createdId });
       const target = { ...item, userId: (request.params as Target).userId ?? item.userId };
       const targets = targetListers[operationId]?.(result as never, target, request) ?? [target];
-      await insertEntries(context as ViewerContext, route, resource, targets);
-    } catch (error) {
-      // The action has committed, so an error response would tell the administrator the opposite.
-      context.logger.error({ err: error, operationId }, 'audit entry was not written');
+      await insertEntries({ ...context, database }, route, resource, targets);
     }
-    return result;
+
+    if (endpoint.method === 'GET') {
+      const file = await runAction(context);
+      await recordAction(context.database, file);
+      return file;
+    }
+    const auditedContext = { ...context, beforeCommit: recordAction };
+    return OPERATIONS_WITH_OWN_TRANSACTIONS.includes(operationId)
+      ? runAction(auditedContext)
+      : runInTransaction(auditedContext, runAction);
   };
   return { ...route, handler };
 }

@@ -50,8 +50,12 @@ export interface Target {
 }
 
 /** The body's `targetType` and `targetId`, or else the path's first resource and its `id`. */
-export function getTargetReference({ path }: Endpoint, request: FastifyRequest): TargetReference {
-  const { targetType, targetId } = (request.body ?? {}) as Partial<Record<string, string>>;
+export function getTargetReference(
+  { path, body }: Endpoint,
+  request: FastifyRequest,
+): TargetReference {
+  // Without a schema the body is unvalidated, and could name a target that the action never touched.
+  const { targetType, targetId } = (body ? request.body : {}) as Partial<Record<string, string>>;
   if (targetType) {
     return {
       resource: Object.keys(resources).find((name) => resources[name]?.targetType === targetType),
