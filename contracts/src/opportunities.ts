@@ -15,8 +15,14 @@ import { createLineSchema, createParagraphSchema } from './text';
 import { citySchema, memberSummarySchema } from './users';
 
 export const MAX_OPPORTUNITY_DESCRIPTION_LENGTH = 3000;
+/** For each member, since a publication notifies the whole school. Administrators have no limit. */
+export const MAX_OPPORTUNITIES_PER_DAY = 10;
 
-export const opportunityErrorStatuses = { invalid_contact: 400, expiry_in_past: 400 } as const;
+export const opportunityErrorStatuses = {
+  invalid_contact: 400,
+  expiry_in_past: 400,
+  opportunity_limit_reached: 429,
+} as const;
 
 const opportunityTypeSchema = z.enum(['job', 'benefit']);
 export type OpportunityType = z.infer<typeof opportunityTypeSchema>;

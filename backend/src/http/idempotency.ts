@@ -25,6 +25,21 @@ export function readIdempotencyKey(request: FastifyRequest): ViewerContext['idem
   };
 }
 
+/** An earlier request with the same `Idempotency-Key` has created its resource. */
+export async function isRepeatedRequest({
+  database,
+  viewer,
+  idempotency,
+}: ViewerContext): Promise<boolean> {
+  if (!idempotency) return false;
+  const claim = await database
+    .selectFrom('idempotencyKeys')
+    .select('resourceId')
+    .where((eb) => eb.and({ userId: viewer.id, ...idempotency }))
+    .executeTakeFirst();
+  return claim !== undefined;
+}
+
 // On a conflict the insert waits for the first request's transaction; the no-op update makes
 // RETURNING yield that request's row.
 const claimKey = prepareQuery(

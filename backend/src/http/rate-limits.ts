@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@reencuentro/contracts/errors';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -9,6 +10,8 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
+  /** Defaults to `rate_limited`. */
+  errorCode?: ErrorCode;
 }
 
 /**
@@ -30,7 +33,7 @@ export class RateLimiter {
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       throw new ApiError(
-        'rate_limited',
+        limit.errorCode ?? 'rate_limited',
         `${limit.name} is limited to ${limit.maxCount} in ${limit.windowSeconds} seconds`,
         { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) },
       );

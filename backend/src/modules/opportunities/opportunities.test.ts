@@ -1,3 +1,4 @@
+import { MAX_OPPORTUNITIES_PER_DAY } from '@reencuentro/contracts/opportunities';
 import { createAdministrator, createApprovedMember } from '@reencuentro/dev/testing/accounts';
 import { buildOpportunity, publishOpportunity } from '@reencuentro/dev/testing/opportunities';
 import { waitForJobs } from '@reencuentro/dev/testing/test-server';
@@ -53,9 +54,13 @@ test("an opportunity lasts through its expiry date in the school's time zone", a
 test('the city filter ignores accents and case, and combines with type and paging', async ({
   startServer,
 }) => {
-  const member = await createApprovedMember(await startServer());
+  const server = await startServer();
+  const [admin, member] = await Promise.all([
+    createAdministrator(server),
+    createApprovedMember(server),
+  ]);
   for (const city of [...Array(20).fill('Bogotá'), 'BOGOTA', 'Limache'])
-    await publishOpportunity(member, { city });
+    await publishOpportunity(admin, { city });
   const benefit = await publishOpportunity(member, { type: 'benefit', city: 'bogotá' });
 
   for (const city of ['bogota', ' BOGOTÁ ', 'Bogota\u0301']) {
@@ -134,6 +139,31 @@ test('a publication notifies the other members once, and its deletion withdraws 
   await author.call('DELETE', path);
   expect(await countNotifications(reader, path)).toBe(0);
   expect((await author.request('GET', path)).status).toBe(404);
+});
+
+test("a member's daily limit counts deleted publications, but not refused or repeated requests", async ({
+  server,
+}) => {
+  const { author, reader, path } = await createOpportunityWithReader(server);
+  const requestPublication = (key, fields) =>
+    author.request('POST', '/opportunities', buildOpportunity(fields), { 'idempotency-key': key });
+  await author.call('DELETE', path);
+  expect((await requestPublication('expired', { expiresAt: '2020-01-01' })).status).toBe(400);
+
+  const responses = await Promise.all(
+    Array.from({ length: MAX_OPPORTUNITIES_PER_DAY }, (_value, index) =>
+      requestPublication(`key-${index}`),
+    ),
+  );
+  expect(responses.filter(({ status }) => status !== 201)).toMatchObject([
+    { status: 429, body: { code: 'opportunity_limit_reached' } },
+  ]);
+
+  const acceptedIndex = responses.findIndex(({ status }) => status === 201);
+  expect((await requestPublication(`key-${acceptedIndex}`)).body).toEqual(
+    responses[acceptedIndex].body,
+  );
+  expect((await publishOpportunity(reader)).authorId).toBe(reader.id);
 });
 
 test.for(

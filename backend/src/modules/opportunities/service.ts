@@ -1,17 +1,27 @@
 import { buildPath, linkPaths } from '@reencuentro/contracts/links';
-import type {
-  Opportunity,
-  OpportunityFields,
-  OpportunityType,
+import {
+  MAX_OPPORTUNITIES_PER_DAY,
+  type Opportunity,
+  type OpportunityFields,
+  type OpportunityType,
 } from '@reencuentro/contracts/opportunities';
 import { normalizeSearchText } from '@reencuentro/contracts/text';
+import { secondsInDay } from 'date-fns/constants';
 
 import type { AppContext, ViewerContext } from '#context';
 import { ApiError, createFieldError } from '#http/api-error';
-import { createResource } from '#http/idempotency';
+import { createResource, isRepeatedRequest } from '#http/idempotency';
+import type { RateLimit } from '#http/rate-limits';
 import { notifyEveryone } from '#modules/notifications/delivery';
 
 import { getOpportunity, getSchoolDate } from './queries';
+
+const PUBLICATION_LIMIT: RateLimit = {
+  name: 'opportunities',
+  maxCount: MAX_OPPORTUNITIES_PER_DAY,
+  windowSeconds: secondsInDay,
+  errorCode: 'opportunity_limit_reached',
+};
 
 const notificationTitles: Record<OpportunityType, string> = {
   job: 'Nueva oferta de empleo',
@@ -40,9 +50,13 @@ export async function createOpportunity(
   context: ViewerContext,
   fields: OpportunityFields,
 ): Promise<Opportunity> {
+  if (!(await isRepeatedRequest(context))) {
+    requireCurrentExpiry(context, fields.expiresAt);
+    if (context.viewer.role !== 'admin')
+      await context.rateLimiter.consume(PUBLICATION_LIMIT, context.viewer.id);
+  }
   const opportunityId = await createResource(context, async (context, id) => {
     const { database, viewer, clock } = context;
-    requireCurrentExpiry(context, fields.expiresAt);
     await database
       .insertInto('opportunities')
       .values({
