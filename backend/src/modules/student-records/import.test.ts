@@ -164,6 +164,18 @@ test('importing again adds no duplicates, completes records and can be undone', 
   expect(await admin.listAll('/admin/record-imports')).toHaveLength(1);
 });
 
+test('a file that lists one of two namesakes finds that record by its address', async ({ admin }) => {
+  const header = 'Nombre;Promoción;Correo;Matrícula\n';
+  await importRecords(admin, `${header}Ana Soto;2005;a@example.com\nAna Soto;2005;b@example.com`);
+  for (const studentId of ['7', ''])
+    await importRecords(admin, `${header}Ana Soto;2005;b@example.com;${studentId}`);
+
+  expect((await listRecords(admin)).sort()).toEqual([
+    ['Ana Soto', 2005, null, 'a@example.com'],
+    ['Ana Soto', 2005, '7', 'b@example.com'],
+  ]);
+});
+
 test('records are searched by name, year, student id and address, and deleted', async ({
   admin,
 }) => {

@@ -30,8 +30,9 @@ async function stageRows(transaction: Database, batches: RecordBatches): Promise
 
 /**
  * Pairs each staged row with the record of the same person. Name and class year must agree. Equal
- * identifiers pair first; the rest pair one to one where no identifier contradicts it, which is how a
- * file that adds or lacks a column finds its records. Only equality joins, so namesakes stay linear.
+ * identifiers pair first, then equal addresses where only one side has a student id. The rest pair one
+ * to one where no identifier contradicts it, which is how a file that adds or lacks a column finds its
+ * records. Only equality joins, so namesakes stay linear.
  */
 async function pairRows(transaction: Database): Promise<void> {
   const namesakeIndex = sql`row_number() over (
@@ -42,11 +43,20 @@ async function pairRows(transaction: Database): Promise<void> {
   await sql`set local work_mem = '32MB'`.execute(transaction);
   await sql`
     create temporary table row_pairs on commit drop as
-    with exact_pairs as (
+    with identifier_pairs as (
       select row.id as row_id, record.id as record_id, record.student_id_key, record.email
       from staged_rows as row join student_records as record using (name_key, grad_year)
       where coalesce(row.student_id_key, row.email, row.sort_name)
         = coalesce(record.student_id_key, record.email, record.sort_name)
+    ), email_pairs as (
+      select distinct on (record.id) row.id, record.id, record.student_id_key, record.email
+      from staged_rows as row join student_records as record using (name_key, grad_year, email)
+      where (row.student_id_key is null) = (record.student_id_key is not null)
+        and not exists (select from identifier_pairs where row_id = row.id)
+        and not exists (select from identifier_pairs where record_id = record.id)
+      order by record.id, row.id
+    ), exact_pairs as (
+      select * from identifier_pairs union all select * from email_pairs
     ), unpaired_rows as (
       select id, name_key, grad_year, student_id_key, email, ${namesakeIndex} from staged_rows
       where not exists (select from exact_pairs where row_id = staged_rows.id)
