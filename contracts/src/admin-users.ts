@@ -8,8 +8,9 @@ import {
   pageQuerySchema,
 } from './common';
 import type { Endpoints } from './endpoint';
+import { identifierSearchQuerySchema } from './members';
 import { recordMatchSchema } from './student-records';
-import { createParagraphSchema, storableStringSchema } from './text';
+import { createParagraphSchema } from './text';
 import { userRoleSchema, userSchema, userStatusSchema } from './users';
 
 export const MAX_REASON_LENGTH = 500;
@@ -28,14 +29,14 @@ const userFiltersSchema = z.object({
   status: createFilterSchema(userStatusSchema),
   role: createFilterSchema(userRoleSchema),
   /** A name, the start of an e-mail address, a class year, a member number or a student id. */
-  q: storableStringSchema.trim().max(254).optional(),
-  hasChangeRequest: z.stringbool().optional(),
+  q: identifierSearchQuerySchema.shape.q,
+  hasChangeRequest: createFilterSchema(z.stringbool()),
 });
 export type UserFilters = z.output<typeof userFiltersSchema>;
 
 const userListQuerySchema = userFiltersSchema.extend({
   ...pageQuerySchema.shape,
-  match: z.enum([...recordMatchSchema.shape.strength.options, 'none']).optional(),
+  match: createFilterSchema(z.enum([...recordMatchSchema.shape.strength.options, 'none'])),
   sort: z.enum(['createdAt', 'name']).default('createdAt'),
 });
 export type UserListQuery = z.output<typeof userListQuerySchema>;

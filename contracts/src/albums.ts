@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
@@ -75,7 +76,7 @@ export const albumEndpoints = {
     path: '/albums',
     summary: 'List albums, latest year first',
     query: pageQuerySchema.extend({
-      year: z.coerce.number<number>().pipe(albumYearSchema).optional(),
+      year: createFilterSchema(z.coerce.number<number>().pipe(albumYearSchema)),
     }),
     response: createPageSchema(albumSchema),
   },

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { createPageSchema, pageQuerySchema, timestampSchema } from './common';
+import { createPageSchema, timestampSchema } from './common';
 import type { Endpoints } from './endpoint';
+import { searchQuerySchema } from './members';
 
 const auditEntrySchema = z.object({
   id: z.string(),
@@ -22,7 +23,7 @@ export const auditLogEndpoints = {
     summary:
       "List administrators' actions, newest first; `q` matches the actor's or the member's name",
     access: 'admin',
-    query: pageQuerySchema.extend({ q: z.string().max(200).optional() }),
+    query: searchQuerySchema,
     response: createPageSchema(auditEntrySchema),
   },
 } satisfies Endpoints;

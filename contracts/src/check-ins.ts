@@ -1,16 +1,10 @@
 import { z } from 'zod';
 
-import {
-  createPageSchema,
-  idParamsSchema,
-  idSchema,
-  pageQuerySchema,
-  timestampSchema,
-} from './common';
+import { createPageSchema, idParamsSchema, idSchema, timestampSchema } from './common';
 import { credentialCodeSchema } from './credentials';
 import type { Endpoints } from './endpoint';
 import { rsvpAnswerSchema } from './events';
-import { storableStringSchema } from './text';
+import { identifierSearchQuerySchema } from './members';
 import { memberSummarySchema } from './users';
 
 /** A member as the staff at one event's entrance see them. */
@@ -26,9 +20,8 @@ const guestSchema = z.object({
 });
 export type Guest = z.infer<typeof guestSchema>;
 
-const guestQuerySchema = pageQuerySchema.extend({
-  /** A name or a member number. It also finds members who have not answered. */
-  q: storableStringSchema.max(100).optional(),
+/** `q` is a name or a member number. It also finds members who have not answered. */
+const guestQuerySchema = identifierSearchQuerySchema.extend({
   /** `expected`: going and not checked in yet. */
   filter: z.enum(['all', 'expected', 'checkedIn']).default('all'),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   describeRule,
   idParamsSchema,
@@ -95,7 +96,7 @@ export const eventEndpoints = {
     method: 'GET',
     path: '/events',
     summary: 'List upcoming events soonest first; past or all events latest first',
-    query: pageQuerySchema.extend({ period: eventPeriodSchema.optional() }),
+    query: pageQuerySchema.extend({ period: createFilterSchema(eventPeriodSchema) }),
     response: createPageSchema(eventSchema),
   },
   createEvent: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   describeRule,
   idParamsSchema,
@@ -112,7 +113,7 @@ export const matchEndpoints = {
     path: '/tournaments/:id/matches',
     summary: "List a tournament's matches by date",
     params: idParamsSchema,
-    query: pageQuerySchema.extend({ view: matchViewSchema.optional() }),
+    query: pageQuerySchema.extend({ view: createFilterSchema(matchViewSchema) }),
     response: createPageSchema(matchSchema),
   },
   createMatch: {
@@ -139,7 +140,7 @@ export const matchEndpoints = {
     method: 'GET',
     path: '/matches/next',
     summary: 'Get the next scheduled match of the unfinished tournaments, or of one of them',
-    query: z.object({ tournamentId: idSchema.optional() }),
+    query: z.object({ tournamentId: createFilterSchema(idSchema) }),
     response: z.object({ match: matchSchema.nullable() }),
   },
   getMatch: {

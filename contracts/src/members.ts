@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createFilterSchema, createPageSchema, idParamsSchema, pageQuerySchema } from './common';
 import { countrySchema } from './countries';
 import type { Endpoints } from './endpoint';
+import { storableStringSchema } from './text';
 import { gradYearQuerySchema, memberSummarySchema } from './users';
 
 export const memberErrorStatuses = { invalid_phone: 400 } as const;
@@ -35,6 +36,11 @@ const profileSchema = memberSchema.extend({
 export type Profile = z.infer<typeof profileSchema>;
 
 export const searchQuerySchema = pageQuerySchema.extend({ q: z.string().max(200).optional() });
+
+/** For a `q` that is also compared as typed with an identifier, such as a member number or an address. */
+export const identifierSearchQuerySchema = pageQuerySchema.extend({
+  q: storableStringSchema.trim().max(254).optional(),
+});
 
 const directoryQuerySchema = searchQuerySchema.extend({
   gradYear: createFilterSchema(gradYearQuerySchema),

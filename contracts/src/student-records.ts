@@ -8,7 +8,8 @@ import {
   timestampSchema,
 } from './common';
 import type { Endpoints } from './endpoint';
-import { createOptionalLineSchema, storableStringSchema } from './text';
+import { identifierSearchQuerySchema } from './members';
+import { createOptionalLineSchema } from './text';
 import { gradYearQuerySchema } from './users';
 
 export const MAX_IMPORT_ROW_COUNT = 200_000;
@@ -154,7 +155,7 @@ export const studentRecordEndpoints = {
     path: '/admin/student-records',
     summary: 'List records by name; `q` matches name, class year, student id and e-mail',
     access: 'admin',
-    query: pageQuerySchema.extend({ q: storableStringSchema.trim().max(254).optional() }),
+    query: identifierSearchQuerySchema,
     response: createPageSchema(studentRecordSchema),
   },
   deleteStudentRecord: {

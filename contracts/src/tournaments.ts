@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createFilterSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
@@ -78,7 +79,7 @@ export const tournamentEndpoints = {
     method: 'GET',
     path: '/tournaments',
     summary: 'List tournaments: active, upcoming, then finished, each newest first',
-    query: pageQuerySchema.extend({ status: tournamentStatusSchema.optional() }),
+    query: pageQuerySchema.extend({ status: createFilterSchema(tournamentStatusSchema) }),
     response: createPageSchema(tournamentSchema),
   },
   createTournament: {

@@ -21,6 +21,7 @@ test('albums list by year, and a draft only for administrators', async ({ startS
   expect(await listValues(admin, '/albums', 'year')).toEqual([2020, 2020, 2010, 2005, 1998]);
   expect(await listValues(member, '/albums', 'year')).toEqual([2020, 2020, 2005, 1998]);
   expect(await listValues(member, '/albums?year=2005', 'year')).toEqual([2005]);
+  expect(await member.listAll('/albums?year=')).toEqual(await member.listAll('/albums'));
   expect(await member.call('GET', '/albums/years')).toEqual({ years: [2020, 2005, 1998] });
   for (const path of [albumPath, `${albumPath}/photos`])
     expect((await member.request('GET', path)).status).toBe(404);

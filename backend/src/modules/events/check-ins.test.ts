@@ -95,7 +95,7 @@ test('the guest list sorts, filters and searches without accents, guests before 
   expect(await listNames('filter=checkedIn')).toEqual(['Álvaro Soto']);
   expect(await listNames('q=DIAZ')).toEqual([guest.fullName, 'Berta Díaz']);
   expect(await listNames('q=diaz&filter=expected')).toEqual([guest.fullName]);
-  expect(await listNames(`q=${guest.memberNumber}`)).toEqual([guest.fullName]);
+  expect(await listNames(`q=${guest.memberNumber}%20`)).toEqual([guest.fullName]);
 
   await Promise.all(
     Array.from({ length: 22 }, () => createRespondent(server, eventId, 'going', 'Eva Díaz')),
