@@ -7,13 +7,14 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** The first `maxLength` code points. */
+export function limitLength(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}
+
 export function truncateText(text: string, maxLength: number): string {
-  const codePoints = Array.from(text);
-  if (codePoints.length <= maxLength) return text;
-  return `${codePoints
-    .slice(0, maxLength - 1)
-    .join('')
-    .trimEnd()}…`;
+  if (countCodePoints(text) <= maxLength) return text;
+  return `${limitLength(text, maxLength - 1).trimEnd()}…`;
 }
 
 /** Lower-case words without accents or punctuation: `D’Alessandro-Núñez` gives `dalessandro nunez`. */

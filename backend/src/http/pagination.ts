@@ -31,18 +31,24 @@ export interface Keyset<Field extends string = string> {
   columns: { column: string; field: Field; type: keyof typeof cursorValueSchemas }[];
 }
 
-/** The usual order: by `createdAt`, then `id`. */
-export function createChronologicalKeyset(
+/** By the instant in `field`, then `id`. */
+export function createInstantKeyset<Field extends string>(
   table: string,
+  field: Field,
   direction: Keyset['direction'],
-): Keyset<'createdAt' | 'id'> {
+): Keyset<Field | 'id'> {
   return {
     direction,
     columns: [
-      { column: `${table}.createdAt`, field: 'createdAt', type: 'timestamptz' },
+      { column: `${table}.${field}`, field, type: 'timestamptz' },
       { column: `${table}.id`, field: 'id', type: 'uuid' },
     ],
   };
+}
+
+/** The usual order: by `createdAt`, then `id`. */
+export function createChronologicalKeyset(table: string, direction: Keyset['direction']) {
+  return createInstantKeyset(table, 'createdAt', direction);
 }
 
 /** By `sortName`, then `id`. */

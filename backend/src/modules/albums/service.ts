@@ -4,7 +4,8 @@ import type { Album, AlbumChanges, NewAlbum } from '@reencuentro/contracts/album
 import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 
 import { runInTransaction, type ViewerContext } from '#context';
-import { ApiError, requireFound } from '#http/api-error';
+import { ApiError } from '#http/api-error';
+import { deleteResource } from '#http/delete-resource';
 import { createResource } from '#http/idempotency';
 import { notifyEveryone } from '#modules/notifications/delivery';
 
@@ -74,11 +75,6 @@ export async function updateAlbum(
   return getAlbum(context, albumId);
 }
 
-export async function deleteAlbum({ database }: ViewerContext, albumId: string): Promise<void> {
-  const row = await database
-    .deleteFrom('albums')
-    .where('id', '=', albumId)
-    .returning('id')
-    .executeTakeFirst();
-  requireFound(row, 'album', albumId);
+export function deleteAlbum({ database }: ViewerContext, albumId: string): Promise<void> {
+  return deleteResource(database, 'albums', albumId);
 }

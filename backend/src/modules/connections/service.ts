@@ -6,8 +6,8 @@ import { createFieldError, requireFound } from '#http/api-error';
 import { assertMemberVisible } from '#modules/members/profiles';
 import { notifyMembers } from '#modules/notifications/delivery';
 
+import { endConnection, lockPair, setIsWithdrawn } from './pairs';
 import { isInWaitingPeriod } from './state';
-import { lockPair } from './pairs';
 
 const connectionColumns = ['id', 'fromId', 'toId', 'status', 'createdAt'] as const;
 
@@ -57,10 +57,6 @@ async function saveResponse(
   return { ...request, status };
 }
 
-async function setIsWithdrawn({ database }: ViewerContext, id: string, isWithdrawn: boolean) {
-  await database.updateTable('connections').set({ isWithdrawn }).where('id', '=', id).execute();
-}
-
 /** Idempotent: a pair has one connection, and asking again returns it. */
 export function requestConnection(context: ViewerContext, toId: string): Promise<Connection> {
   const fromId = context.viewer.id;
@@ -85,7 +81,7 @@ export function requestConnection(context: ViewerContext, toId: string): Promise
       return isOwnRequest ? existing : saveResponse(context, existing, 'accepted');
     }
     if (isOwnRequest && existing.isInWaitingPeriod) {
-      await setIsWithdrawn(context, existing.id, false);
+      await setIsWithdrawn(database, existing.id, false);
       return { ...existing, status: 'requested' };
     }
     await database.deleteFrom('connections').where('id', '=', existing.id).execute();
@@ -120,11 +116,6 @@ export function deleteConnection(context: ViewerContext, id: string): Promise<vo
         eb.or([eb('fromId', '=', viewer.id), eb.and({ toId: viewer.id, status: 'accepted' })]),
       )
       .executeTakeFirst();
-    // Deleting a declined request would let its sender skip the waiting period.
-    if (requireFound(row, 'connection', id).status === 'declined') {
-      await setIsWithdrawn(context, id, true);
-    } else {
-      await database.deleteFrom('connections').where('id', '=', id).execute();
-    }
+    await endConnection(database, requireFound(row, 'connection', id));
   });
 }

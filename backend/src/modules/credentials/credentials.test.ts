@@ -10,7 +10,7 @@ import { test } from '@reencuentro/dev/testing/vitest';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
-import { deleteExpiredCodesJob, findMemberIdByCode } from './service';
+import { deleteExpiredCodesJob, findHolderByCode } from './service';
 
 function getLiveCode(member) {
   return member.call('GET', '/me/credential/code');
@@ -110,12 +110,12 @@ test("a suspended member's code fails at once", async ({ server }) => {
   const member = await createMemberWithPhoto(server);
   const { code } = await getLiveCode(member);
   const { photoUrl } = await verifyCode(server, code);
-  expect(await findMemberIdByCode(server.context, code)).toBe(member.id);
+  expect(await findHolderByCode(server.context, code)).toMatchObject({ id: member.id });
 
   const administrator = await createAdministrator(server);
   await administrator.call('POST', `/admin/users/${member.id}/suspend`, { reason: 'Abuso' });
   expect(await verifyCode(server, code)).toEqual({ valid: false });
-  expect(await findMemberIdByCode(server.context, code)).toBeUndefined();
+  expect(await findHolderByCode(server.context, code)).toBeUndefined();
   expect((await fetch(photoUrl)).status).toBe(404);
 });
 

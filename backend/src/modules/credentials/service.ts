@@ -76,21 +76,13 @@ function getExpiryCutoff({ clock }: AppContext): string {
   return addMilliseconds(clock.now(), -CREDENTIAL_CODE_GRACE_MS).toISOString();
 }
 
-/** `code` is the output of `credentialCodeSchema`. */
+/** The approved member whose code is valid now. `code` is the output of `credentialCodeSchema`. */
 export function findHolderByCode(context: AppContext, code: string) {
   return selectHolders(context.database)
     .innerJoin('credentialCodes', 'credentialCodes.userId', 'users.id')
     .where('code', '=', code)
     .where('expiresAt', '>', getExpiryCutoff(context))
     .executeTakeFirst();
-}
-
-/** The approved member whose code is valid now. `code` is the output of `credentialCodeSchema`. */
-export async function findMemberIdByCode(
-  context: AppContext,
-  code: string,
-): Promise<string | undefined> {
-  return (await findHolderByCode(context, code))?.id;
 }
 
 export const deleteExpiredCodesJob: Job = {

@@ -2,7 +2,7 @@ import type { CheckInResult, Guest } from '@reencuentro/contracts/check-ins';
 
 import type { ViewerContext } from '#context';
 import { ApiError, createFieldError } from '#http/api-error';
-import { findMemberIdByCode } from '#modules/credentials/service';
+import { findHolderByCode } from '#modules/credentials/service';
 
 import { getGuest } from './guests';
 import { assertNotCancelled, getEventRow } from './queries';
@@ -39,9 +39,9 @@ export async function checkInByCode(
   eventId: string,
   code: string,
 ): Promise<CheckInResult> {
-  const userId = await findMemberIdByCode(context, code);
-  if (!userId) throw createFieldError('check_in_code_invalid', 'code', 'is unknown or has expired');
-  return checkInMember(context, eventId, userId);
+  const holder = await findHolderByCode(context, code);
+  if (!holder) throw createFieldError('check_in_code_invalid', 'code', 'is unknown or has expired');
+  return checkInMember(context, eventId, holder.id);
 }
 
 export async function undoCheckIn(

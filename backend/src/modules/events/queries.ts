@@ -5,15 +5,10 @@ import type { Selectable } from 'kysely';
 import type { DB } from '#adapters/database/schema.generated';
 import type { AppContext, ViewerContext } from '#context';
 import { ApiError, requireFound } from '#http/api-error';
-import { fetchPage, type Keyset, mapPage } from '#http/pagination';
+import { createInstantKeyset, fetchPage, mapPage } from '#http/pagination';
 import { addMediaUrl, type MediaRow, selectMedia } from '#modules/media/service';
 
 export type EventRow = Selectable<DB['events']>;
-
-const startColumns: Keyset<'startsAt' | 'id'>['columns'] = [
-  { column: 'events.startsAt', field: 'startsAt', type: 'timestamptz' },
-  { column: 'events.id', field: 'id', type: 'uuid' },
-];
 
 export function isEventPast({ clock }: AppContext, { endsAt }: EventRow): boolean {
   return new Date(endsAt) <= clock.now();
@@ -73,7 +68,7 @@ export async function listEvents(
   );
   const page = await fetchPage(
     query,
-    { direction: isUpcoming ? 'asc' : 'desc', columns: startColumns },
+    createInstantKeyset('events', 'startsAt', isUpcoming ? 'asc' : 'desc'),
     cursor,
   );
   return mapPage(page, (row) => convertToEvent(context, row));

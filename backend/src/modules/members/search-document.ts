@@ -2,7 +2,7 @@
 // every word of the searched fields, each word of a name again as `@word` with its position,
 // and the class year and country as `#value`, so that one index scan applies the filters too.
 import type { DirectoryFilters } from '@reencuentro/contracts/members';
-import { normalizeSearchText } from '@reencuentro/contracts/text';
+import { limitLength, normalizeSearchText } from '@reencuentro/contracts/text';
 import type { User } from '@reencuentro/contracts/users';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -18,10 +18,6 @@ const MARKERS = { anyField: '', name: '@', filter: '#' };
 const MAX_WORD_LENGTH = 40;
 const MAX_SORT_NAME_LENGTH = 120;
 const MAX_QUERY_WORD_COUNT = 10;
-
-function limitLength(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
-}
 
 /** Words hold only letters and digits, so they need no escaping in a tsvector or a tsquery. */
 function splitWords(text: string): string[] {

@@ -4,18 +4,13 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext, ViewerContext } from '#context';
-import { fetchPage, type Keyset } from '#http/pagination';
+import { createInstantKeyset, fetchPage } from '#http/pagination';
 import { addMediaUrl, mediaColumns } from '#modules/media/service';
 import { addPhotoUrl, selectMemberSummary } from '#modules/members/summary';
 
 import { reportables, type ReviewedItem } from './targets';
 
 const MAX_LISTED_REPORTS = 10;
-
-const keysetColumns: Keyset<'updatedAt' | 'id'>['columns'] = [
-  { column: 'cases.updatedAt', field: 'updatedAt', type: 'timestamptz' },
-  { column: 'cases.id', field: 'id', type: 'uuid' },
-];
 
 const latestReports = sql<ModerationCase['reports']>`to_json(array(
   select json_build_object(
@@ -74,7 +69,7 @@ export async function listModerationCases(
 ): Promise<Page<ModerationCase>> {
   const page = await fetchPage(
     selectCases(context, status),
-    { columns: keysetColumns, direction: status === 'open' ? 'asc' : 'desc' },
+    createInstantKeyset('cases', 'updatedAt', status === 'open' ? 'asc' : 'desc'),
     cursor,
   );
   const items = await loadItems(context, page.items);

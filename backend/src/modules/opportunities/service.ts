@@ -28,7 +28,7 @@ const notificationTitles: Record<OpportunityType, string> = {
   benefit: 'Nuevo beneficio',
 };
 
-function requireCurrentExpiry(context: AppContext, expiresAt: string): void {
+function assertCurrentExpiry(context: AppContext, expiresAt: string): void {
   const today = getSchoolDate(context);
   if (expiresAt < today) {
     throw createFieldError(
@@ -51,7 +51,7 @@ export async function createOpportunity(
   fields: OpportunityFields,
 ): Promise<Opportunity> {
   if (!(await isRepeatedRequest(context))) {
-    requireCurrentExpiry(context, fields.expiresAt);
+    assertCurrentExpiry(context, fields.expiresAt);
     if (context.viewer.role !== 'admin')
       await context.rateLimiter.consume(PUBLICATION_LIMIT, context.viewer.id);
   }
@@ -87,7 +87,7 @@ export async function updateOpportunity(
 ): Promise<Opportunity> {
   const { expiresAt, isOfficial } = await getEditableOpportunity(context, id);
   if (changes.expiresAt && changes.expiresAt !== expiresAt)
-    requireCurrentExpiry(context, changes.expiresAt);
+    assertCurrentExpiry(context, changes.expiresAt);
   await context.database
     .updateTable('opportunities')
     .set({

@@ -1,18 +1,14 @@
 // The normalized forms by which records are compared and searched.
 import type { RecordValues } from '@reencuentro/contracts/student-records';
-import { normalizeSearchText } from '@reencuentro/contracts/text';
+import { limitLength, normalizeSearchText } from '@reencuentro/contracts/text';
 
 const NAME_PARTICLES = new Set('de del la las los el y e da das do dos van von'.split(' '));
 const HOMOPHONE_LETTERS: Record<string, string> = { z: 's', v: 'b', y: 'i' };
 // Normalization can expand text, and PostgreSQL limits the size of lexemes and index entries.
 const MAX_KEY_LENGTH = 120;
 
-function limitKey(key: string): string {
-  return key.length <= MAX_KEY_LENGTH ? key : Array.from(key).slice(0, MAX_KEY_LENGTH).join('');
-}
-
 export function normalizeKey(text: string): string {
-  return limitKey(normalizeSearchText(text));
+  return limitLength(normalizeSearchText(text), MAX_KEY_LENGTH);
 }
 
 /** Normalized words in which `González` equals `Gonzales` and `Córdova` equals `Córdoba`. */
@@ -57,7 +53,7 @@ export function createRecordRowBuilder() {
       if (key) normalizedName += ` ${key}`;
       searchDocument += ` ${lexemes}`;
     }
-    const sortName = limitKey(normalizedName.trimStart());
+    const sortName = limitLength(normalizedName.trimStart(), MAX_KEY_LENGTH);
     const nameKey = sortName.split(' ').sort().join(' ');
     const studentIdKey = buildStudentIdKey(studentId);
     return {

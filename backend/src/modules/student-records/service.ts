@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { enqueueJob } from '#adapters/job-queue';
 import { type AppContext, runInTransaction } from '#context';
-import { requireFound } from '#http/api-error';
+import { deleteResource } from '#http/delete-resource';
 import {
   createAlphabeticalKeyset,
   createChronologicalKeyset,
@@ -63,12 +63,7 @@ export async function countRecords({ database }: AppContext): Promise<number> {
 export function deleteRecord(context: AppContext, id: string): Promise<void> {
   return runInTransaction(context, async (context) => {
     await beginRecordsChange(context);
-    const record = await context.database
-      .deleteFrom('studentRecords')
-      .where('id', '=', id)
-      .returning('id')
-      .executeTakeFirst();
-    requireFound(record, 'student record', id);
+    await deleteResource(context.database, 'studentRecords', id);
   });
 }
 
@@ -106,11 +101,6 @@ export function undoImport(context: AppContext, id: string): Promise<void> {
         student_id_key = case when not adds_student_id then student_id_key end,
         email = case when changes_email and later_import_id is null then previous_email else email end
       from revisions where id = record_id`.execute(context.database);
-    const recordImport = await context.database
-      .deleteFrom('recordImports')
-      .where('id', '=', id)
-      .returning('id')
-      .executeTakeFirst();
-    requireFound(recordImport, 'import', id);
+    await deleteResource(context.database, 'recordImports', id);
   });
 }

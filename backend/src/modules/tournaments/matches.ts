@@ -6,16 +6,12 @@ import { sql } from 'kysely';
 import type { Database } from '#adapters/database/connection';
 import { type AppContext, runInTransaction, type ViewerContext } from '#context';
 import { createFieldError, requireFound } from '#http/api-error';
+import { deleteResource } from '#http/delete-resource';
 import { createResource } from '#http/idempotency';
-import { fetchPage, type Keyset } from '#http/pagination';
+import { createInstantKeyset, fetchPage } from '#http/pagination';
 
-import { lockTournament, requireTeamsInTournament, requireTournament } from './queries';
+import { lockTournament, assertTeamsInTournament, assertTournamentExists } from './queries';
 import { notifyResult } from './result-notification';
-
-const keysetColumns: Keyset<'startsAt' | 'id'>['columns'] = [
-  { column: 'matches.startsAt', field: 'startsAt', type: 'timestamptz' },
-  { column: 'matches.id', field: 'id', type: 'uuid' },
-];
 
 function selectMatches(database: Database) {
   return database
@@ -31,11 +27,11 @@ export async function listMatches(
   tournamentId: string,
   { view, cursor }: { view?: MatchView; cursor?: string },
 ): Promise<Page<Match>> {
-  await requireTournament(database, tournamentId);
+  await assertTournamentExists(database, tournamentId);
   let query = selectMatches(database).where('matches.tournamentId', '=', tournamentId);
   if (view) query = query.where('matches.status', view === 'fixtures' ? '=' : '<>', 'scheduled');
   const direction = view === 'results' ? 'desc' : 'asc';
-  return fetchPage(query, { direction, columns: keysetColumns }, cursor);
+  return fetchPage(query, createInstantKeyset('matches', 'startsAt', direction), cursor);
 }
 
 export async function getMatch({ database }: AppContext, id: string): Promise<Match> {
@@ -59,7 +55,7 @@ export async function getNextMatch(
   return { match: (await query.executeTakeFirst()) ?? null };
 }
 
-async function requireValidMatch(
+async function assertValidMatch(
   database: Database,
   tournamentId: string,
   match: MatchFields,
@@ -67,7 +63,7 @@ async function requireValidMatch(
   const violation = findMatchViolation(match);
   if (violation) throw createFieldError(violation.code, violation.fieldName, violation.problem);
   const { homeTeamId, awayTeamId } = match;
-  await requireTeamsInTournament(database, tournamentId, { homeTeamId, awayTeamId });
+  await assertTeamsInTournament(database, tournamentId, { homeTeamId, awayTeamId });
 }
 
 export async function createMatch(
@@ -77,7 +73,7 @@ export async function createMatch(
 ): Promise<Match> {
   const matchId = await createResource(context, async (context, id) => {
     const tournament = await lockTournament(context.database, tournamentId);
-    await requireValidMatch(context.database, tournamentId, fields);
+    await assertValidMatch(context.database, tournamentId, fields);
     await context.database
       .insertInto('matches')
       .values({ ...fields, id, tournamentId })
@@ -100,7 +96,7 @@ export function updateMatch(
     // A correction that breaks the tie also removes the stored shoot-out.
     const { homePenalties, awayPenalties } = clearUnusedPenalties({ ...previousMatch, ...changes });
     const values = { homePenalties, awayPenalties, ...changes };
-    await requireValidMatch(context.database, tournamentId, { ...previousMatch, ...values });
+    await assertValidMatch(context.database, tournamentId, { ...previousMatch, ...values });
     await context.database.updateTable('matches').set(values).where('id', '=', id).execute();
 
     const match = await getMatch(context, id);
@@ -109,7 +105,6 @@ export function updateMatch(
   });
 }
 
-export async function deleteMatch({ database }: AppContext, id: string): Promise<void> {
-  const query = database.deleteFrom('matches').where('id', '=', id).returning('id');
-  requireFound(await query.executeTakeFirst(), 'match', id);
+export function deleteMatch({ database }: AppContext, id: string): Promise<void> {
+  return deleteResource(database, 'matches', id);
 }

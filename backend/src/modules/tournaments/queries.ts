@@ -8,7 +8,7 @@ function selectTournamentId(database: Database, id: string) {
   return database.selectFrom('tournaments').select('id').where('id', '=', id);
 }
 
-export async function requireTournament(database: Database, id: string): Promise<void> {
+export async function assertTournamentExists(database: Database, id: string): Promise<void> {
   requireFound(await selectTournamentId(database, id).executeTakeFirst(), 'tournament', id);
 }
 
@@ -42,7 +42,7 @@ export async function loadResults(database: Database, tournamentIds: string[]) {
 export type TournamentResults = Awaited<ReturnType<typeof loadResults>>;
 
 /** Throws a field error for the first entry of `teamIdsByField` that is no team of the tournament. */
-export async function requireTeamsInTournament(
+export async function assertTeamsInTournament(
   database: Database,
   tournamentId: string,
   teamIdsByField: Record<string, string>,

@@ -74,7 +74,7 @@ function rejectMembers(
   throw new ApiError(code, Object.values(fields).join('; '), { fields });
 }
 
-async function requireEligibleMembers(
+async function assertEligibleMembers(
   database: Database,
   { tournamentId, teamId }: TeamKey,
   memberIds: string[],
@@ -123,7 +123,7 @@ export async function saveRoster(
   }
 
   if (memberIds) {
-    await requireEligibleMembers(transaction, teamKey, memberIds);
+    await assertEligibleMembers(transaction, teamKey, memberIds);
     await replacePlayers('userId', [...new Set(memberIds)]);
   }
   if (guestNames) await replacePlayers('guestName', guestNames);

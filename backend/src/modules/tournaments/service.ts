@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 
 import { type AppContext, runInTransaction, type ViewerContext } from '#context';
 import { createFieldError, requireFound } from '#http/api-error';
+import { deleteResource } from '#http/delete-resource';
 import { createResource } from '#http/idempotency';
 import { createChronologicalKeyset, fetchPage, type Keyset } from '#http/pagination';
 import { notifyEveryone } from '#modules/notifications/delivery';
@@ -18,8 +19,8 @@ import { addChampionNames } from './champions';
 import {
   loadResults,
   lockTournament,
-  requireTeamsInTournament,
-  requireTournament,
+  assertTeamsInTournament,
+  assertTournamentExists,
 } from './queries';
 import { computeStandings } from './standings';
 
@@ -100,7 +101,7 @@ export function updateTournament(
       const problem = `requires status finished, received ${status}`;
       throw createFieldError('champion_requires_finished', 'championTeamId', problem);
     }
-    if (championTeamId) await requireTeamsInTournament(context.database, id, { championTeamId });
+    if (championTeamId) await assertTeamsInTournament(context.database, id, { championTeamId });
     await context.database
       .updateTable('tournaments')
       .set({ ...changes, status, championTeamId: status === 'finished' ? championTeamId : null })
@@ -110,9 +111,8 @@ export function updateTournament(
   });
 }
 
-export async function deleteTournament({ database }: AppContext, id: string): Promise<void> {
-  const query = database.deleteFrom('tournaments').where('id', '=', id).returning('id');
-  requireFound(await query.executeTakeFirst(), 'tournament', id);
+export function deleteTournament({ database }: AppContext, id: string): Promise<void> {
+  return deleteResource(database, 'tournaments', id);
 }
 
 export async function setTournamentFollowed(
@@ -137,7 +137,7 @@ export async function getStandings(
   { database }: AppContext,
   tournamentId: string,
 ): Promise<{ items: Standing[] }> {
-  await requireTournament(database, tournamentId);
+  await assertTournamentExists(database, tournamentId);
   const { teams, playedMatches } = await loadResults(database, [tournamentId]);
   const leagueResults = playedMatches.filter(({ stage }) => stage === 'league');
   return { items: computeStandings(teams, leagueResults) };

@@ -8,7 +8,7 @@ import { createResource } from '#http/idempotency';
 import { createPage, decodeCursor, type Keyset, mapPage } from '#http/pagination';
 
 import { compareNames } from './names';
-import { lockTournament, requireTournament, selectTeams } from './queries';
+import { lockTournament, assertTournamentExists, selectTeams } from './queries';
 import { addRoster, listPlayers, saveRoster } from './rosters';
 
 const teamKeyset: Keyset<'name'> = {
@@ -25,7 +25,7 @@ async function getTeamRow(database: Database, id: string) {
   return requireFound(row, 'team', id);
 }
 
-function requireUniqueName(name: string, otherTeams: { name: string }[]): void {
+function assertUniqueName(name: string, otherTeams: { name: string }[]): void {
   if (otherTeams.some((team) => compareNames(team.name, name) === 0)) {
     throw createFieldError(
       'team_name_taken',
@@ -41,7 +41,7 @@ export async function listTeams(
   tournamentId: string,
   cursor?: string,
 ): Promise<Page<Team>> {
-  await requireTournament(context.database, tournamentId);
+  await assertTournamentExists(context.database, tournamentId);
   const [lastName] = cursor ? decodeCursor(teamKeyset, cursor) : [];
   const rows = (await selectTeams(context.database, tournamentId).execute())
     .filter(({ name }) => typeof lastName !== 'string' || compareNames(name, lastName) > 0)
@@ -71,7 +71,7 @@ export async function createTeam(
     if (teams.length >= MAX_TEAM_COUNT) {
       throw new ApiError('team_limit_reached', `a tournament has at most ${MAX_TEAM_COUNT} teams`);
     }
-    requireUniqueName(name, teams);
+    assertUniqueName(name, teams);
     await database.insertInto('teams').values({ id, tournamentId, name, groupName }).execute();
     await saveRoster(database, { tournamentId, teamId: id }, roster);
   });
@@ -87,7 +87,7 @@ export async function updateTeam(
     const { tournamentId } = await getTeamRow(database, id);
     await lockTournament(database, tournamentId);
     if (name !== undefined) {
-      requireUniqueName(
+      assertUniqueName(
         name,
         await selectTeams(database, tournamentId).where('id', '<>', id).execute(),
       );
