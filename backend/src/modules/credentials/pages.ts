@@ -10,6 +10,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { AppContext } from '#context';
 import { createErrorHandler } from '#http/error-handler';
 import { type Html, html, sendHtmlPage } from '#http/html-page';
+import { formatSchoolTime } from '#modules/school/time';
 
 import { verifyCode } from './verification';
 
@@ -31,12 +32,8 @@ const CODE_FORM = html`<form action="${serverPaths.verify}">
   <button>Verificar</button>
 </form>`;
 
-function renderHolder({ config, clock }: AppContext, holder: CredentialHolder): Html {
-  const checkedAt = clock.now().toLocaleString('es', {
-    dateStyle: 'long',
-    timeStyle: 'short',
-    timeZone: config.SCHOOL_TIME_ZONE,
-  });
+function renderHolder(context: AppContext, holder: CredentialHolder): Html {
+  const checkedAt = formatSchoolTime(context, context.clock.now(), 'PPP, HH:mm');
   return html`
     ${holder.photoUrl && html`<img class="portrait" src="${holder.photoUrl}" alt="Foto de ${holder.name}" />`}
     <h2>${holder.name}</h2>

@@ -4,9 +4,9 @@ import type { FastifyReply } from 'fastify';
 
 import type { ViewerContext } from '#context';
 import { type CsvColumns, streamCsv } from '#http/csv';
+import { formatSchoolTime } from '#modules/school/time';
 
 import { type GuestRow, listAllGuestRows } from './guests';
-import { formatSchoolTime } from './school-time';
 
 const answerLabels = { going: 'Asistiré', maybe: 'Tal vez', no: 'No iré' };
 

@@ -8,9 +8,9 @@ import {
   notifyEveryone,
   notifyMembers,
 } from '#modules/notifications/delivery';
+import { formatSchoolTime } from '#modules/school/time';
 
 import type { EventRow } from './queries';
-import { formatSchoolTime } from './school-time';
 
 const REMINDER_LEAD_HOURS = 24;
 

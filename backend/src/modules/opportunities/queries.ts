@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import type { Page } from '@reencuentro/contracts/common';
 import type {
   Opportunity,
@@ -6,20 +5,20 @@ import type {
   OpportunityType,
 } from '@reencuentro/contracts/opportunities';
 import { normalizeSearchText } from '@reencuentro/contracts/text';
-import { formatISO } from 'date-fns/formatISO';
 import { sql } from 'kysely';
 
 import type { AppContext, ViewerContext } from '#context';
 import { requireFound } from '#http/api-error';
 import { createChronologicalKeyset, fetchPage, mapPage } from '#http/pagination';
 import { addAuthorPhotoUrl, selectMemberSummary } from '#modules/members/summary';
+import { formatSchoolTime } from '#modules/school/time';
 import { isContentVisible } from '#visibility/predicates';
 
 const MAX_CITY_COUNT = 500;
 
 /** Today in the school's time zone, as `YYYY-MM-DD`. */
-export function getSchoolDate({ clock, config }: AppContext): string {
-  return formatISO(clock.now(), { representation: 'date', in: tz(config.SCHOOL_TIME_ZONE) });
+export function getSchoolDate(context: AppContext): string {
+  return formatSchoolTime(context, context.clock.now(), 'yyyy-MM-dd');
 }
 
 function buildPredicates(context: ViewerContext) {

@@ -10,6 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '#context';
 import { createFieldError } from '#http/api-error';
 import { receiveUpload } from '#http/uploads';
+import { formatSchoolTime } from '#modules/school/time';
 
 import { mergeRecords } from './merge';
 import { parseRecordFile } from './parser-process';
@@ -28,7 +29,8 @@ export function importRecordFile(
 ): Promise<ImportReport> {
   const limit = { maxMegabytes: MAX_IMPORT_MEGABYTES, errorCode: 'record_file_too_large' as const };
   return receiveUpload(request, limit, async (upload) => {
-    const maxGradYear = context.clock.now().getUTCFullYear() + MAX_YEARS_UNTIL_GRADUATION;
+    const currentYear = Number(formatSchoolTime(context, context.clock.now(), 'yyyy'));
+    const maxGradYear = currentYear + MAX_YEARS_UNTIL_GRADUATION;
     const { batchPaths, ...file } = await parseRecordFile({
       ...upload,
       columns,
