@@ -7,5 +7,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each worker runs a server with two connection pools; PostgreSQL allows 100 connections.
     maxWorkers: 3,
+    // Each file has its own server and database, so a worker's files can share the loaded modules.
+    isolate: false,
   },
 });

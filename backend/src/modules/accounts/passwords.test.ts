@@ -1,14 +1,17 @@
-import { randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
 
 import { createApprovedMember } from '@reencuentro/dev/testing/accounts';
 import { ApiClient } from '@reencuentro/dev/testing/api-client';
 import { receiveEmailCode } from '@reencuentro/dev/testing/test-server';
 import { test } from '@reencuentro/dev/testing/vitest';
-import { expect, vi } from 'vitest';
+import { afterAll, expect, vi } from 'vitest';
 
-vi.mock('node:crypto', async (importOriginal) => {
-  const original = await importOriginal();
-  return { ...original, randomInt: vi.fn(original.randomInt) };
+const randomInt = vi.spyOn(crypto, 'randomInt');
+syncBuiltinESMExports();
+afterAll(() => {
+  randomInt.mockRestore();
+  syncBuiltinESMExports();
 });
 
 const NEW_PASSWORD = 'contraseña nueva';
