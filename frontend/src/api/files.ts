@@ -1,14 +1,18 @@
 import type { Endpoint, EndpointInput, EndpointOutput } from '@reencuentro/contracts/endpoint';
-import { type Media, mediaEndpoints } from '@reencuentro/contracts/media';
+import { MAX_PHOTO_MEGAPIXELS, type Media, mediaEndpoints } from '@reencuentro/contracts/media';
+import limitConcurrency from 'p-limit';
 
 import { createUploadForm, exportFile, releaseFile } from '@/services/local-files';
 import { getServices } from '@/services/registry';
-import type { LocalFile } from '@/services/types';
+import type { LocalFile, PickedMedia } from '@/services/types';
 
 import { REQUEST_TIMEOUT_MS, type RequestInput, sendRequest } from './client';
 import { RequestError } from './request-error';
 
-const PROCESSING_TIMEOUT_MS = 60_000;
+export const PROCESSING_TIMEOUT_MS = 60_000;
+
+// A photo is decoded at full size before it is resized: 50 megapixels take 200 MB.
+const runWithDecodeSlot = limitConcurrency(1);
 
 export interface UploadOptions {
   onProgress?: (fraction: number) => void;
@@ -50,16 +54,16 @@ export async function uploadFile<E extends Endpoint & { isUpload: true }>(
   }
 }
 
-export function resizePhoto(photo: LocalFile): Promise<LocalFile> {
-  return getServices()
-    .mediaPicker.resizePhoto(photo)
-    .catch(() => {
-      throw new RequestError('unreadable_media');
-    });
+export async function resizePhoto(photo: PickedMedia): Promise<LocalFile> {
+  if ((photo.pixelCount ?? 0) > MAX_PHOTO_MEGAPIXELS * 1e6)
+    throw new RequestError('photo_too_large');
+  return runWithDecodeSlot(() => getServices().mediaPicker.resizePhoto(photo)).catch(() => {
+    throw new RequestError('unreadable_media');
+  });
 }
 
 /** Resizes a picked photo on the device and uploads the copy. */
-export async function uploadPhoto(photo: LocalFile, options?: UploadOptions): Promise<Media> {
+export async function uploadPhoto(photo: PickedMedia, options?: UploadOptions): Promise<Media> {
   const resizedPhoto = await resizePhoto(photo);
   return uploadFile(mediaEndpoints.uploadMedia, {}, resizedPhoto, options).finally(() =>
     releaseFile(resizedPhoto),

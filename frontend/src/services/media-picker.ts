@@ -1,4 +1,9 @@
-import { MAX_PHOTO_EDGE } from '@reencuentro/contracts/media';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_PHOTO_EDGE,
+  MAX_PHOTO_MEGABYTES,
+} from '@reencuentro/contracts/media';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
@@ -10,6 +15,9 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Platform } from 'react-native';
 
 import type { MediaPicker } from './types';
+
+// JPEG would turn their transparency black; the server flattens a PNG onto white.
+const TRANSPARENT_TYPES = ['image/png', 'image/webp', 'image/gif'];
 
 export const mediaPicker: MediaPicker = {
   async pickMedia(kind, maxCount) {
@@ -26,11 +34,12 @@ export const mediaPicker: MediaPicker = {
       videoExportPreset: VideoExportPreset.H264_1280x720,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
-    return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, duration }) => ({
+    return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, width, height, duration }) => ({
       uri,
       name: fileName ?? kind,
       mimeType: mimeType ?? 'application/octet-stream',
       byteCount: fileSize,
+      pixelCount: width * height,
       durationSeconds: duration ? duration / 1000 : undefined,
     }));
   },
@@ -47,9 +56,15 @@ export const mediaPicker: MediaPicker = {
         image.release();
         image = resizedImage;
       }
-      // JPEG would turn a PNG's transparency black; the server flattens it onto white.
-      const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+      const format = TRANSPARENT_TYPES.includes(photo.mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
       const { uri } = await image.saveAsync({ format, compress: 0.9 });
+      const savedFile = new File(uri);
+      // A PNG within the limit can exceed it once encoded again. The server then resizes the original.
+      if (
+        savedFile.size > MAX_PHOTO_MEGABYTES * BYTES_PER_MEGABYTE &&
+        photo.mimeType === 'image/png'
+      )
+        await new File(photo.uri).copy(savedFile, { overwrite: true });
       return { uri, name: photo.name, mimeType: `image/${format}` };
     } finally {
       image.release();

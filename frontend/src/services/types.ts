@@ -17,13 +17,14 @@ export interface LocalFile {
 
 export interface PickedMedia extends LocalFile {
   byteCount?: number;
+  pixelCount?: number;
   durationSeconds?: number;
 }
 
 export interface MediaPicker {
   /** Resolves to no files when the user cancels. */
   pickMedia(kind: MediaKind, maxCount: number): Promise<PickedMedia[] | 'denied'>;
-  /** A copy whose long edge is at most `MAX_PHOTO_EDGE`. */
+  /** A copy to upload, reduced to a long edge of `MAX_PHOTO_EDGE` unless only the server can do it. */
   resizePhoto(photo: LocalFile): Promise<LocalFile>;
   /** A still from the start of the video; rejects when the device lacks the codec. */
   extractPoster(video: LocalFile): Promise<LocalFile>;

@@ -7,7 +7,7 @@ import { callApi } from '@/api/client';
 import { uploadPhoto } from '@/api/files';
 import { hasErrorCode } from '@/api/request-error';
 import { releaseFile } from '@/services/local-files';
-import type { LocalFile } from '@/services/types';
+import type { PickedMedia } from '@/services/types';
 import { formatCount } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 
@@ -15,13 +15,13 @@ import { invalidateQueries } from './cache';
 import { useConnectivityStore } from './connectivity';
 import { useSessionStore } from './session';
 
-const PAUSE_MS = 2000;
+const RETRY_DELAY_MS = 2000;
 
 // Only the photos in flight are decoded, which bounds memory for a selection of any size.
 const runWithUploadSlot = limitConcurrency(3);
 
 interface PendingPhoto {
-  file: LocalFile;
+  file: PickedMedia;
   position: number;
   /** Set once the file is on the server, so that a retry does not add the photo twice. */
   key?: string;
@@ -36,14 +36,14 @@ export interface AlbumUpload {
 }
 
 /** By album id. An entry stays until every photo is added or the rest are discarded. */
-const useUploadStore = create<Record<string, AlbumUpload | undefined>>(() => ({}));
+const useAlbumUploadStore = create<Record<string, AlbumUpload | undefined>>(() => ({}));
 
 export function useAlbumUpload(albumId: string): AlbumUpload | undefined {
-  return useUploadStore((uploads) => uploads[albumId]);
+  return useAlbumUploadStore((uploads) => uploads[albumId]);
 }
 
-function pauseUpload(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+function waitBeforeRetry(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
 }
 
 /** Waits while offline or rate-limited, since every queued photo would otherwise fail in turn. */
@@ -62,7 +62,7 @@ async function sendPhoto(albumId: string, photo: PendingPhoto, signal: AbortSign
         if (!hasErrorCode(error, 'rate_limited')) throw error;
       }
     }
-    await pauseUpload();
+    await waitBeforeRetry();
   }
 }
 
@@ -82,7 +82,7 @@ async function runUpload(
   };
   function updateUpload(changes: Partial<AlbumUpload>) {
     upload = { ...upload, ...changes };
-    if (!signal.aborted) useUploadStore.setState({ [albumId]: upload });
+    if (!signal.aborted) useAlbumUploadStore.setState({ [albumId]: upload });
   }
 
   updateUpload({});
@@ -102,18 +102,18 @@ async function runUpload(
     updateUpload({ isRunning: false });
     showToast('Algunas fotos no se agregaron al álbum.', 'error');
   } else {
-    useUploadStore.setState({ [albumId]: undefined });
+    useAlbumUploadStore.setState({ [albumId]: undefined });
     showToast(`Agregaste ${formatCount(upload.totalCount, 'foto')} al álbum.`);
   }
 }
 
-export function startAlbumUpload({ id, nextPosition }: Album, files: LocalFile[]): void {
+export function startAlbumUpload({ id, nextPosition }: Album, files: PickedMedia[]): void {
   const photos = files.map((file, index) => ({ file, position: nextPosition + index }));
   if (photos.length > 0) void runUpload(id, photos, 0);
 }
 
 export function retryAlbumUpload(albumId: string): void {
-  const upload = useUploadStore.getState()[albumId];
+  const upload = useAlbumUploadStore.getState()[albumId];
   if (!upload || upload.isRunning) return;
   const failedPhotos = upload.failures.map(({ photo }) => photo);
   void runUpload(albumId, failedPhotos, upload.addedCount);
@@ -121,12 +121,12 @@ export function retryAlbumUpload(albumId: string): void {
 
 /** Drops the photos that are queued or have failed; those already added stay. */
 export function discardAlbumUpload(albumId: string): void {
-  const upload = useUploadStore.getState()[albumId];
+  const upload = useAlbumUploadStore.getState()[albumId];
   upload?.controller.abort();
   upload?.failures.forEach(({ photo }) => releaseFile(photo.file));
-  useUploadStore.setState({ [albumId]: undefined });
+  useAlbumUploadStore.setState({ [albumId]: undefined });
 }
 
 useSessionStore.subscribe(({ user }) => {
-  if (!user) Object.keys(useUploadStore.getState()).forEach(discardAlbumUpload);
+  if (!user) Object.keys(useAlbumUploadStore.getState()).forEach(discardAlbumUpload);
 });

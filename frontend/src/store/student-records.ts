@@ -10,7 +10,7 @@ import {
 } from '@reencuentro/contracts/student-records';
 
 import { callApi } from '@/api/client';
-import { uploadFile } from '@/api/files';
+import { PROCESSING_TIMEOUT_MS, uploadFile } from '@/api/files';
 import { RequestError } from '@/api/request-error';
 import type { PickedMedia } from '@/services/types';
 
@@ -51,7 +51,11 @@ export async function deleteRecord(id: string): Promise<void> {
 
 export async function undoImport(id: string): Promise<void> {
   // Undoing a file of the maximum size takes about as long as importing it.
-  await callApi(studentRecordEndpoints.undoRecordImport, { params: { id } }, { timeout: 60_000 });
+  await callApi(
+    studentRecordEndpoints.undoRecordImport,
+    { params: { id } },
+    { timeout: PROCESSING_TIMEOUT_MS },
+  );
   removeEntity(recordImportEntity, id);
   invalidateRecordQueries();
 }
