@@ -53,14 +53,22 @@ function escapeMarkup(text: string): string {
 }
 
 let openHandler: Handler | undefined;
+/** The data of a tapped notification, until there is an `openHandler`. */
+let pendingOpenData: unknown;
 
-async function handleLocalEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS && openHandler)
-    forwardContent(detail.notification?.data, openHandler);
+function forwardOpen(data: unknown): void {
+  pendingOpenData = openHandler ? undefined : data;
+  if (openHandler) forwardContent(data, openHandler);
 }
 
-// Notifee requires this handler at module load, since Android may start the app without a screen.
+async function handleLocalEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) forwardOpen(detail.notification?.data);
+}
+
+// At module load: Android may start the app without a screen, and iOS reports the launching tap as a
+// foreground event one second later, whether or not the app has finished starting.
 notifee.onBackgroundEvent(handleLocalEvent);
+notifee.onForegroundEvent(handleLocalEvent);
 
 export const pushService: PushService = {
   getPermission: async () => convertPermission(await getPermissionsAsync()),
@@ -116,19 +124,16 @@ export const pushService: PushService = {
       clearLastNotificationResponse();
     }
     openHandler = handler;
+    forwardOpen(pendingOpenData);
     handleResponse(getLastNotificationResponse());
-    // On iOS, Notifee reports the launching tap as a foreground event instead.
-    if (Platform.OS === 'android') {
+    if (Platform.OS === 'android')
       void notifee
         .getInitialNotification()
-        .then((initial) => forwardContent(initial?.notification.data, handler));
-    }
+        .then((initial) => forwardOpen(initial?.notification.data));
     const subscription = addNotificationResponseReceivedListener(handleResponse);
-    const unsubscribeFromLocalEvents = notifee.onForegroundEvent(handleLocalEvent);
     return () => {
       openHandler = undefined;
       subscription.remove();
-      unsubscribeFromLocalEvents();
     };
   },
 };

@@ -1,5 +1,6 @@
 // Connects the device's PushService to the session, and polls for what no push has announced.
 import { notificationEndpoints, type PushContent } from '@reencuentro/contracts/notifications';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 import { callApi } from '@/api/client';
 import { getServices } from '@/services/registry';
@@ -37,6 +38,28 @@ async function pollNotifications(): Promise<void> {
   }
 }
 
+/**
+ * A phone polls only in the foreground. An overdue timer would fire on the return to the app, and
+ * display again the pushes that the system has shown meanwhile.
+ */
+function startPolling(): () => void {
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
+  function restartTimer(appState: AppStateStatus) {
+    clearInterval(pollTimer);
+    if (appState === 'active' || Platform.OS === 'web')
+      pollTimer = setInterval(
+        () => void pollNotifications().catch(() => undefined),
+        POLL_INTERVAL_MS,
+      );
+  }
+  restartTimer('active');
+  const subscription = AppState.addEventListener('change', restartTimer);
+  return () => {
+    clearInterval(pollTimer);
+    subscription.remove();
+  };
+}
+
 async function registerDevice(): Promise<void> {
   const { pushService } = getServices();
   useNotificationStore.setState({ permission: await pushService.getPermission() });
@@ -57,12 +80,8 @@ export async function requestPushPermission(): Promise<void> {
 /** Runs until the returned function is called. */
 export function startNotificationDelivery(): () => void {
   const { pushService } = getServices();
-  const pollTimer = setInterval(
-    () => void pollNotifications().catch(() => undefined),
-    POLL_INTERVAL_MS,
-  );
   const unsubscribers = [
-    () => clearInterval(pollTimer),
+    startPolling(),
     pushService.onOpen(openNotification),
     pushService.onReceive((content) => {
       if (getSessionToken()) void Promise.allSettled([displayOnce(content), pollNotifications()]);
