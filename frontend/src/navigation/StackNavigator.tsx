@@ -58,12 +58,12 @@ export function StackNavigator({ routeEntries, opensRequestedPaths }: StackNavig
       }}
     >
       <Stack.Navigator UNSTABLE_router={extendStackRouter} screenOptions={{ headerShown: false }}>
-        {routeEntries.map(([name, { title, component, tab, isAdminOnly }]) => (
+        {routeEntries.map(([name, { title, component, tab, isAdminOnly, hasHorizontalSwipe }]) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={{ title }}
+            options={{ title, ...(hasHorizontalSwipe && { fullScreenGestureEnabled: false }) }}
             layout={({ children }) => (
               <HasTabBarContext value={tab !== undefined}>
                 <Suspense fallback={<LoadingScreen title={title} isWide={isAdminOnly} />}>

@@ -28,6 +28,8 @@ export interface RouteDefinition<Name extends keyof RootParamList = keyof RootPa
   /** Keeps the tab bar on screen with this tab highlighted. */
   tab?: TabName;
   isAdminOnly?: boolean;
+  /** Limits the iOS back swipe to the screen's edge; since iOS 26 it starts anywhere by default. */
+  hasHorizontalSwipe?: boolean;
 }
 
 export type RouteTable = { [Name in keyof RootParamList]?: RouteDefinition<Name> };

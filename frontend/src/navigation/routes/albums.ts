@@ -32,6 +32,7 @@ export const albumRoutes: RouteTable = {
   AlbumPhoto: {
     path: `${linkPaths.album}/photos/:photoId`,
     title: 'Foto',
+    hasHorizontalSwipe: true,
     component: createLazyScreen(
       async () => (await import('@/screens/albums/AlbumPhotoScreen')).AlbumPhotoScreen,
     ),

@@ -33,6 +33,7 @@ export const postRoutes: RouteTable = {
   PostPhotos: {
     path: `${linkPaths.post}/photos/:photoKey`,
     title: 'Fotos',
+    hasHorizontalSwipe: true,
     component: createLazyScreen(
       async () => (await import('@/screens/posts/PostPhotosScreen')).PostPhotosScreen,
     ),
