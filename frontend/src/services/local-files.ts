@@ -1,22 +1,22 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { LocalFile } from './types';
 
 export async function createUploadForm({ uri, mimeType }: LocalFile): Promise<FormData> {
   const form = new FormData();
-  // React Native streams a part given as { uri, name, type } from disk.
+  // React Native reads a part given as { uri, name, type } from disk.
   form.append('file', { uri, name: 'upload', type: mimeType } as unknown as Blob);
   return form;
 }
 
-function deleteFile(file: File): void {
-  if (file.exists) file.delete();
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 /** Frees a temporary file that a picker or a resize produced. */
 export function releaseFile({ uri }: LocalFile): void {
-  if (uri.startsWith(Paths.cache.uri)) deleteFile(new File(uri));
+  if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
 }
 
 // Looked up by id each time, because iOS moves the documents directory on an app update.
@@ -35,16 +35,26 @@ export async function getStoredFileUri(id: string): Promise<string | undefined> 
 }
 
 export async function deleteStoredFile(id: string): Promise<void> {
-  deleteFile(getStoredFile(id));
+  deleteIfExists(getStoredFile(id));
 }
 
-/** Hands a downloaded file to the user through the share sheet. */
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+/** Hands a downloaded file to the share sheet. The file stays, since another app may read it later. */
 export async function exportFile(
   fileName: string,
   mimeType: string,
   contents: ArrayBuffer,
 ): Promise<void> {
-  const file = new File(Paths.cache, fileName);
+  const exportDirectory = getExportDirectory();
+  exportDirectory.create({ idempotent: true });
+  const file = new File(exportDirectory, fileName);
   file.write(new Uint8Array(contents));
   await shareAsync(file.uri, { mimeType });
+}
+
+export function deleteExportedFiles(): void {
+  deleteIfExists(getExportDirectory());
 }

@@ -29,6 +29,9 @@ export function deleteStoredFile(id: string): Promise<void> {
   return deleteEntry(id);
 }
 
+// Not revoked at once, because Safari reads the URL after the click has returned.
+const exportedUrls: string[] = [];
+
 export async function exportFile(
   fileName: string,
   mimeType: string,
@@ -36,6 +39,9 @@ export async function exportFile(
 ): Promise<void> {
   const href = URL.createObjectURL(new Blob([contents], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
-  // Safari reads the URL after the click has returned.
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  exportedUrls.push(href);
+}
+
+export function deleteExportedFiles(): void {
+  for (const url of exportedUrls.splice(0)) URL.revokeObjectURL(url);
 }

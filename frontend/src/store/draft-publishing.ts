@@ -2,12 +2,13 @@ import { type NewPost, newPostSchema } from '@reencuentro/contracts/posts';
 import { randomUUID } from 'expo-crypto';
 
 import { getValidationMessage } from '@/api/error-messages/validation';
-import { hasErrorCode } from '@/api/request-error';
+import { hasErrorCode, RequestError } from '@/api/request-error';
 import { trimMentionText } from '@/utils/mentions';
 
 import { prepareAttachments, useUploadStore } from './draft-uploads';
 import { discardDraft, type Draft, getDraft, updateDraft } from './drafts';
 import { publishPost } from './posts';
+import { getSessionToken } from './session';
 
 function parseDraft({ attachments, poll, ...content }: Draft, tournamentId?: string) {
   return newPostSchema.safeParse(
@@ -40,6 +41,7 @@ function getIdempotencyKey(draftKey: string, post: NewPost): string {
 
 async function sendDraft(draftKey: string, tournamentId?: string): Promise<boolean> {
   await prepareAttachments(draftKey);
+  if (!getSessionToken()) throw new RequestError('unauthenticated');
   const draft = getDraft(draftKey);
   const failedAttachment = draft.attachments.find(({ mediaKey }) => !mediaKey);
   if (failedAttachment) throw useUploadStore.getState()[failedAttachment.id]?.error;

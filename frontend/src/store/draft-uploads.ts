@@ -15,12 +15,20 @@ import { deleteStoredFile, getStoredFileUri, releaseFile, storeFile } from '@/se
 import { getServices } from '@/services/registry';
 import type { LocalFile, PickedMedia } from '@/services/types';
 
-import { type DraftAttachment, getDraft, updateDraft } from './drafts';
+import { type DraftAttachment, getDraft, updateDraft, useDraftStore } from './drafts';
+import { useSessionStore } from './session';
+
+interface AttachmentFiles {
+  file: LocalFile;
+  poster?: LocalFile;
+}
 
 interface UploadState {
   fraction?: number;
   error?: unknown;
   previewUri?: string;
+  /** Released when the attachment leaves its draft. */
+  files?: AttachmentFiles;
 }
 
 /** By attachment id. */
@@ -37,11 +45,7 @@ function updateUploadState(id: string, changes: UploadState): void {
   useUploadStore.setState((uploads) => ({ [id]: { ...uploads[id], ...changes } }));
 }
 
-async function loadFiles({
-  id,
-  kind,
-  mimeType,
-}: DraftAttachment): Promise<{ file: LocalFile; poster?: LocalFile }> {
+async function loadFiles({ id, kind, mimeType }: DraftAttachment): Promise<AttachmentFiles> {
   const uri = await getStoredFileUri(id);
   if (!uri) throw new RequestError('media_unavailable');
   const file = { uri, name: id, mimeType };
@@ -52,8 +56,9 @@ async function loadFiles({
           .mediaPicker.extractPoster(file)
           .catch(() => undefined)
       : undefined;
-  updateUploadState(id, { previewUri: kind === 'photo' ? uri : poster?.uri });
-  return { file, poster };
+  const files = { file, poster };
+  updateUploadState(id, { files, previewUri: kind === 'photo' ? uri : poster?.uri });
+  return files;
 }
 
 async function sendAttachment(
@@ -70,7 +75,7 @@ async function sendAttachment(
     ).key;
   updateUploadState(id, { fraction: 0, error: undefined });
   try {
-    const { file, poster } = await loadFiles(attachment);
+    const { file, poster } = useUploadStore.getState()[id]?.files ?? (await loadFiles(attachment));
     if (attachment.mediaKey) return;
     const posterKey = poster && (await sendFile(poster));
     const mediaKey = await sendFile(file, {
@@ -82,7 +87,7 @@ async function sendAttachment(
       ),
     });
   } catch (error) {
-    updateUploadState(id, { error });
+    if (!signal.aborted) updateUploadState(id, { error });
   } finally {
     runningUploads.delete(id);
   }
@@ -127,11 +132,28 @@ export async function addAttachment(
   void prepareAttachment(draftKey, attachment);
 }
 
-/** Also cancels its upload. */
 export function removeAttachment(draftKey: string, id: string): void {
-  runningUploads.get(id)?.controller.abort();
   updateDraft(draftKey, {
     attachments: getDraft(draftKey).attachments.filter((attachment) => attachment.id !== id),
   });
   void deleteStoredFile(id);
 }
+
+function discardUpload(id: string): void {
+  runningUploads.get(id)?.controller.abort();
+  const { [id]: upload, ...otherUploads } = useUploadStore.getState();
+  for (const file of [upload?.files?.file, upload?.files?.poster]) if (file) releaseFile(file);
+  useUploadStore.setState(otherUploads, true);
+}
+
+useDraftStore.subscribe(({ drafts }) => {
+  const attachments = Object.values(drafts).flatMap((draft) => draft?.attachments ?? []);
+  Object.keys(useUploadStore.getState())
+    .filter((id) => !attachments.some((attachment) => attachment.id === id))
+    .forEach(discardUpload);
+});
+
+// A queued upload would otherwise be sent with the next account's token.
+useSessionStore.subscribe(({ user }) => {
+  if (!user) Object.keys(useUploadStore.getState()).forEach(discardUpload);
+});

@@ -4,11 +4,12 @@ import {
 } from '@react-native-community/netinfo';
 import { serverPaths } from '@reencuentro/contracts/links';
 import { schoolEndpoints } from '@reencuentro/contracts/school';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { callApi } from '@/api/client';
 import { getServices } from '@/services/registry';
 
+import { startTabSynchronization } from './browser-tabs';
 import { clearCache, expireQueries } from './cache';
 import { restoreCache, startCachePersistence } from './cache-persistence';
 import { setIsOffline, useConnectivityStore } from './connectivity';
@@ -80,6 +81,7 @@ export function startSynchronization(): () => void {
       if (!isOffline) resumeSynchronization();
     }),
   ];
+  if (Platform.OS === 'web') unsubscribers.push(startTabSynchronization());
   synchronizeAccount();
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

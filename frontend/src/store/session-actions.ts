@@ -4,6 +4,7 @@ import { schoolEndpoints } from '@reencuentro/contracts/school';
 import { callApi } from '@/api/client';
 import { hasErrorCode } from '@/api/request-error';
 
+import { clearCache } from './cache';
 import { discardUserDrafts } from './drafts';
 import {
   clearSession,
@@ -26,6 +27,8 @@ export async function refreshCurrentUser(): Promise<void> {
 export async function startSession(requestSession: () => Promise<Session>): Promise<void> {
   if (!useSettingsStore.getState().school) await refreshSchool();
   const { token, user } = await requestSession();
+  // A write of the previous session may have stored its response after the sign-out.
+  clearCache();
   useTokenStore.setState({ token });
   useSessionStore.setState({ user });
   void endRevokedSessions();

@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { RequestError } from '@/api/request-error';
+import { deleteExportedFiles } from '@/services/local-files';
 import { getServices } from '@/services/registry';
 import { showErrorToast } from '@/utils/toast';
 
@@ -29,7 +30,7 @@ export const useTokenStore = create<TokenState>()(
   }),
 );
 
-interface SessionState {
+export interface SessionState {
   user: User | null;
 }
 
@@ -58,6 +59,7 @@ export function clearSession(): void {
   clearCache();
   void Image.clearDiskCache();
   void getServices().pushService.unregister();
+  deleteExportedFiles();
 }
 
 /** A 401 or a suspension signs out; another account status leads to the Pending screen. */
