@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { addEventListener as addLinkListener, getInitialURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { openPath } from './open-path';
 import { tabs } from './routes';
@@ -35,8 +36,10 @@ function openUrl(url: string | null): void {
 }
 
 /** Opens the link that launched the app and every later one, until the returned function is called. */
-export function listenForLinks(): () => void {
+export function listenForLinks(): (() => void) | undefined {
   void getInitialURL().then(openUrl);
+  // In a browser a link loads a new page, and expo-linking reports every window message as a link.
+  if (Platform.OS === 'web') return undefined;
   const subscription = addLinkListener('url', ({ url }) => openUrl(url));
   return () => subscription.remove();
 }
