@@ -47,29 +47,33 @@ export async function deletePost(id: string): Promise<void> {
   removeEntity(postEntity, id);
 }
 
-const postIdsWithLikeInFlight = new Set<string>();
+// By post id, while a request is in flight. Apart from the cache, where a reload could revert the tap.
+const requestedLikes = new Map<string, boolean>();
 
 /** Optimistic. One request per post is in flight, and taps made meanwhile are sent after it. */
 export async function toggleLike({ id, liked, likeCount }: Post): Promise<void> {
   patchEntity(postEntity, id, () => ({ liked: !liked, likeCount: likeCount + (liked ? -1 : 1) }));
-  if (postIdsWithLikeInFlight.has(id)) return;
-  postIdsWithLikeInFlight.add(id);
+  const isInFlight = requestedLikes.has(id);
+  requestedLikes.set(id, !liked);
+  if (isInFlight) return;
   let confirmedState = { liked, likeCount };
   try {
-    while (getEntity(postEntity, id)?.liked === !confirmedState.liked) {
+    while (requestedLikes.get(id) !== confirmedState.liked) {
       const endpoint = confirmedState.liked ? postEndpoints.unlikePost : postEndpoints.likePost;
       confirmedState = await callApi(endpoint, { params: { id } });
     }
   } catch (error) {
     showErrorToast(error);
   }
-  postIdsWithLikeInFlight.delete(id);
+  requestedLikes.delete(id);
   patchEntity(postEntity, id, () => confirmedState);
 }
 
 export async function addComment(postId: string, text: string): Promise<void> {
   const params = { id: postId };
   const comment = await callApi(postEndpoints.createComment, { params, body: { text } });
+  // After a lost response, a reload may have fetched and counted the comment before this retry.
+  if (getEntity(commentEntity, comment.id)) return invalidateQueries(postEndpoints.getPost);
   putEntity(commentEntity, comment);
   insertIntoList(createQueryKey(postEndpoints.listComments, { params }), comment.id, 'end');
   patchEntity(postEntity, postId, ({ commentCount }) => ({ commentCount: commentCount + 1 }));
