@@ -11,6 +11,7 @@ import { authorizeRequest } from './authentication';
 import { readIdempotencyKey } from './idempotency';
 import type { RateLimit } from './rate-limits';
 import type { Route } from './routes';
+import { closeConnectionsOnShutdown } from './shutdown';
 import { compileValidator } from './validation';
 
 declare module 'fastify' {
@@ -83,6 +84,7 @@ function registerRoute(
 }
 
 export function registerApi(api: FastifyInstance, context: AppContext, routes: Route[]): void {
+  closeConnectionsOnShutdown(api);
   api.register(multipart);
   // Scripts often send this content type on calls that have no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');

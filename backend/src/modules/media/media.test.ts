@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+
 import { readAsset } from '@reencuentro/dev/assets/index';
 import { createAdministrator, createApprovedMember } from '@reencuentro/dev/testing/accounts';
+import { ApiClient } from '@reencuentro/dev/testing/api-client';
 import {
   createFileForm,
   createJpeg,
@@ -10,6 +13,9 @@ import {
 import { waitForJobs } from '@reencuentro/dev/testing/test-server';
 import { test } from '@reencuentro/dev/testing/vitest';
 import { expect } from 'vitest';
+
+import { SHUTDOWN_TIMEOUT_MS } from '#http/shutdown';
+import { createServer } from '#server';
 
 import { expireUploadsJob } from './jobs';
 
@@ -149,4 +155,18 @@ test('an unattached upload expires, and an attached one is deleted with its post
   expect(await getStatus(readerUrl)).toBe(404);
   await waitForJobs(server);
   expect(await listStoredFiles(server)).toEqual([]);
+});
+
+test('a server finishes a running upload and then stops, despite keep-alive', async ({
+  server,
+}) => {
+  const { token } = await createApprovedMember(server);
+  const secondServer = await createServer(server.context);
+  const upload = uploadMedia(new ApiClient(await secondServer.start(), token));
+  await once(secondServer.app.server, 'request');
+
+  const startTime = performance.now();
+  await secondServer.stop();
+  expect(performance.now() - startTime).toBeLessThan(SHUTDOWN_TIMEOUT_MS);
+  expect(await upload).toMatchObject({ width: 320 });
 });
