@@ -6,20 +6,17 @@ import { createAdministrator } from '@reencuentro/dev/testing/accounts';
 import { createRespondent, createTestEvent } from '@reencuentro/dev/testing/events';
 
 import { getButton, getText } from './support/actions';
-import { findChromium } from './support/chromium';
+import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
 
 // Chromium reads this file when the camera starts. One JPEG is a valid MJPEG stream.
 const CAMERA_FILE = join(tmpdir(), `reencuentro-camera-${process.pid}.mjpeg`);
 
 test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${CAMERA_FILE}`,
-    ],
-  },
+  launchOptions: getLaunchOptions(
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${CAMERA_FILE}`,
+  ),
 });
 test.afterAll(() => rm(CAMERA_FILE, { force: true }));
 

@@ -1,8 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './support/chromium';
+import { getLaunchOptions } from './support/chromium';
 
 export default defineConfig({
+  globalSetup: '../dev/testing/global-setup.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
@@ -12,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

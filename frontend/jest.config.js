@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // One worker for each platform; Jest's default would leave one of two cores idle.
+  maxWorkers: 2,
   globalSetup: '<rootDir>/testing/global-setup.js',
   globalTeardown: '<rootDir>/testing/global-teardown.js',
   projects: ['ios', 'android'].map((platform) => ({

@@ -16,7 +16,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -30,7 +30,10 @@ async function runMaintenanceQuery(databaseUrl: string, text: string, values?: s
 }
 
 /** Locale `C` proves that no search or ordering depends on the database's locale. */
-export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfAbsent(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runMaintenanceQuery(
     databaseUrl,
@@ -40,7 +43,7 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
   if (rowCount) return;
   await runMaintenanceQuery(
     databaseUrl,
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8' locale 'C'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' locale 'C'`,
   );
 }
 
@@ -49,10 +52,10 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(databaseUrl, `drop database if exists ${name} with (force)`);
 }
 
-/** Creates an empty database on the development server and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database on the development server, empty or as a copy, and returns its URL. */
+export async function createTemporaryDatabase(templateName?: string): Promise<string> {
   const name = `reencuentro_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), name);
-  await createDatabaseIfAbsent(databaseUrl);
+  await createDatabaseIfAbsent(databaseUrl, templateName);
   return databaseUrl;
 }

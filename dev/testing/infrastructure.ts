@@ -12,7 +12,7 @@ export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
 
 /** An empty database, a media directory, an SMTP server, a push gateway and the settings that name them. */
 export async function createInfrastructure() {
-  const databaseUrl = await createTemporaryDatabase();
+  const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME);
   const [mediaDirectory, smtp, pushGateway] = await Promise.all([
     mkdtemp(join(tmpdir(), 'reencuentro-media-')),
     startSmtpServer(),

@@ -5,6 +5,7 @@ import type { Audience } from './screen-samples';
 import type { TestServer } from './test-server';
 
 export interface SampleData {
+  school: unknown;
   sessions: Partial<Record<Audience, { token: string; user: unknown }>>;
   /** The ids of seeded items, for the placeholders of `screenSamples`. */
   params: Record<string, string>;
@@ -43,5 +44,5 @@ export async function createSampleData(server: TestServer): Promise<SampleData> 
     albumPhoto: (await findItem(`/albums/${album.id}/photos`)).id,
     opportunity: (await findItem('/opportunities')).id,
   };
-  return { sessions, params };
+  return { school: await member.call('GET', '/school'), sessions, params };
 }

@@ -1,14 +1,38 @@
+import { once } from 'node:events';
+
 import { expect } from '@playwright/test';
 import { ApiClient } from '@reencuentro/dev/testing/api-client';
 import { uploadMedia } from '@reencuentro/dev/testing/media';
+import { spawnEntryPoint } from '@reencuentro/dev/testing/server-process';
 
 import { test } from '../support/deployment';
+
+async function dropSchemas({ queryDatabase }) {
+  await queryDatabase('drop schema public, graphile_worker cascade');
+  await queryDatabase('create schema public');
+}
+
+test('create-admin migrates an empty database and adds an administrator', async ({
+  deployment,
+}) => {
+  await dropSchemas(deployment);
+  const { email, password } = deployment.adminLogin;
+  const command = spawnEntryPoint(
+    import.meta.resolve('@reencuentro/backend/create-admin'),
+    deployment.settings,
+    ['--email', email, '--name', 'Carmen Vidal'],
+  );
+  command.stdin.end(`${password}\n`);
+  expect(await once(command, 'exit')).toEqual([0, null]);
+
+  const admin = await deployment.signInAdmin(await deployment.startProcess());
+  expect(await admin.call('GET', '/me')).toMatchObject({ role: 'admin', status: 'approved' });
+});
 
 test('two processes that start at once on an empty database both migrate and serve', async ({
   deployment,
 }) => {
-  await deployment.queryDatabase('drop schema public, graphile_worker cascade');
-  await deployment.queryDatabase('create schema public');
+  await dropSchemas(deployment);
   const servers = await Promise.all([deployment.startProcess(), deployment.startProcess()]);
   for (const server of servers) {
     expect(

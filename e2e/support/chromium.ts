@@ -2,6 +2,19 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each starts a renderer for every new context, which costs more than loading the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, which also turns off these sources of background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -9,6 +22,13 @@ export function findChromium(): string {
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
+}
+
+export function getLaunchOptions(...extraArguments: string[]) {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${DISABLED_FEATURES.join()}`, ...extraArguments],
+  };
 }
 
 /** A touch phone in the school's locale and time zone. */

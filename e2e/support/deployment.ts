@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 
 import { test as baseTest } from '@playwright/test';
-import { connectClient } from '@reencuentro/backend/adapters/database/connection';
+import { systemClock } from '@reencuentro/backend/adapters/clock';
+import { createDatabase, createPool } from '@reencuentro/backend/adapters/database/connection';
+import { createLogger } from '@reencuentro/backend/adapters/logger';
 import type { Environment } from '@reencuentro/backend/config';
+import { createAdmin } from '@reencuentro/backend/modules/accounts/service';
 import { ApiClient } from '@reencuentro/dev/testing/api-client';
 import { createInfrastructure, type Infrastructure } from '@reencuentro/dev/testing/infrastructure';
-import {
-  type ServerProcess,
-  spawnEntryPoint,
-  startServerProcess,
-} from '@reencuentro/dev/testing/server-process';
+import { type ServerProcess, startServerProcess } from '@reencuentro/dev/testing/server-process';
+import { sql } from 'kysely';
 
 interface Deployment extends Infrastructure {
-  /** Made by the `create-admin` command. */
   adminLogin: { email: string; password: string };
   startProcess(settings?: Environment): Promise<ServerProcess>;
   signInAdmin(server: ServerProcess): Promise<ApiClient>;
@@ -22,28 +20,27 @@ interface Deployment extends Infrastructure {
   queryDatabase(text: string): Promise<unknown[]>;
 }
 
-/** For tests of the production entry points, as separate processes on an empty database. */
+/** For tests of the production entry points, as separate processes on a database with one administrator. */
 export const test = baseTest.extend<{ deployment: Deployment }>({
   async deployment({}, provide) {
     const infrastructure = await createInfrastructure();
     const adminLogin = { email: 'oficina@example.com', password: randomUUID() };
-    const command = spawnEntryPoint(
-      import.meta.resolve('@reencuentro/backend/create-admin'),
-      infrastructure.settings,
-      ['--email', adminLogin.email, '--name', 'Carmen Vidal'],
+    const database = createDatabase(
+      createPool(infrastructure.settings.DATABASE_URL, createLogger('error'), 1),
     );
-    command.stdin.end(`${adminLogin.password}\n`);
-    await once(command, 'exit');
+    await createAdmin(
+      { database, clock: systemClock },
+      { ...adminLogin, fullName: 'Carmen Vidal' },
+    );
 
     const processes: ServerProcess[] = [];
-    const client = await connectClient(infrastructure.settings.DATABASE_URL);
     const signInAdmin = async ({ url, anonymous }: ServerProcess) =>
       new ApiClient(url, (await anonymous.call('POST', '/auth/login', adminLogin)).token);
     await provide({
       ...infrastructure,
       adminLogin,
       signInAdmin,
-      queryDatabase: async (text) => (await client.query(text)).rows,
+      queryDatabase: async (text) => (await sql.raw(text).execute(database)).rows,
       async startProcess(settings) {
         const server = await startServerProcess({ ...infrastructure.settings, ...settings });
         processes.push(server);
@@ -62,7 +59,7 @@ export const test = baseTest.extend<{ deployment: Deployment }>({
         return new ApiClient(server.url, token);
       },
     });
-    await Promise.all([client.end(), ...processes.map((server) => server.stop('SIGKILL'))]);
+    await Promise.all([database.destroy(), ...processes.map((server) => server.stop('SIGKILL'))]);
     await infrastructure.stop();
   },
 });

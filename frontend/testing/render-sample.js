@@ -9,6 +9,7 @@ import { openPath } from '@/navigation/open-path';
 import { deviceServices } from '@/services/device-services';
 import { setServices } from '@/services/registry';
 import { clearSession, useSessionStore, useTokenStore } from '@/store/session';
+import { useSettingsStore } from '@/store/settings';
 
 const IDLE_INTERVAL_MS = 40;
 
@@ -49,6 +50,7 @@ export async function renderSampleApp(audience) {
   clearSession();
   await AsyncStorage.clear();
   const { token, user = null } = sampleData.sessions[audience] ?? {};
+  useSettingsStore.setState({ school: sampleData.school });
   useTokenStore.setState({ token });
   useSessionStore.setState({ user });
   render(<App services={services} />);
