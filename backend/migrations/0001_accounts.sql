@@ -1,4 +1,5 @@
-CREATE TYPE user_status AS ENUM ('pending', 'approved', 'rejected', 'suspended');
+-- A row is 'deleted' from its owner's request until a job has removed it with its data.
+CREATE TYPE user_status AS ENUM ('pending', 'approved', 'rejected', 'suspended', 'deleted');
 CREATE TYPE user_role AS ENUM ('member', 'admin');
 
 -- Instants have millisecond precision so that a keyset cursor survives JSON unchanged.

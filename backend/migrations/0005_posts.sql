@@ -89,8 +89,6 @@ CREATE TRIGGER update_comment_count AFTER INSERT OR DELETE OR UPDATE OF hidden O
 
 CREATE FUNCTION update_vote_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- Opposite vote changes would otherwise lock two options in opposite orders and deadlock.
-  PERFORM FROM posts WHERE id = coalesce(NEW.post_id, OLD.post_id) FOR NO KEY UPDATE;
   UPDATE poll_options SET vote_count = vote_count - 1 WHERE post_id = OLD.post_id AND id = OLD.option_id;
   UPDATE poll_options SET vote_count = vote_count + 1 WHERE post_id = NEW.post_id AND id = NEW.option_id;
   RETURN NULL;

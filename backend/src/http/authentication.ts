@@ -34,7 +34,9 @@ const selectSession = prepareQuery((database, { tokenHash }: Placeholders<{ toke
       'status',
       'lastUsedAt',
     ])
-    .where('tokenHash', '=', tokenHash),
+    .where('tokenHash', '=', tokenHash)
+    .where('status', '!=', 'deleted')
+    .$narrowType<{ status: UserStatus }>(),
 );
 
 async function findViewer(

@@ -1,25 +1,17 @@
-import { randomInt } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
-
 import type { Login } from '@reencuentro/contracts/accounts';
 import { sql } from 'kysely';
-import pg from 'pg';
 
 import type { Database } from '#adapters/database/connection';
-import { acquireTransactionLock } from '#adapters/database/locks';
-import type { AppContext } from '#context';
-import { ApiError } from '#http/api-error';
+import { enqueueJob, type Job } from '#adapters/job-queue';
+import { type AppContext, runInTransaction } from '#context';
 import { authenticateUser } from '#modules/accounts/passwords';
-import { selectUsers } from '#modules/accounts/queries';
+import { markUserDeleted, selectUsers } from '#modules/accounts/queries';
 import { assertNotLastAdmin } from '#modules/admin-users/service';
-import { lockUserData } from '#modules/posts/user-data';
+import * as posts from '#modules/posts/user-data';
 
-// The cascade touches rows of every table, in no order that all writers could share. It waits far
-// less than PostgreSQL's deadlock_timeout (1 s), so in a cycle it retries and the other write succeeds.
-const LOCK_TIMEOUT_MS = 100;
-const RETRY_TIMEOUT_MS = 10_000;
-// lock_not_available and deadlock_detected.
-const LOCK_CONFLICT_CODES = ['55P03', '40P01'];
+// The cascade locks rows of many tables, in no order that all writers could share. It waits less than
+// PostgreSQL's deadlock_timeout (1 s), so in a cycle the job is retried and the other write succeeds.
+const LOCK_TIMEOUT_MS = 250;
 
 /** The cascade removes a recipient but keeps the text, which here nobody else received. */
 async function deletePersonalNotifications(transaction: Database, userId: string): Promise<void> {
@@ -33,35 +25,32 @@ async function deletePersonalNotifications(transaction: Database, userId: string
   ))`.execute(transaction);
 }
 
-/** Foreign keys and triggers remove the user's rows, correct the counters and queue the files' removal. */
+/** Foreign keys and triggers remove the remaining rows, correct the counters and queue the files' removal. */
 async function deleteUser(transaction: Database, id: string): Promise<void> {
-  await acquireTransactionLock(transaction, 'account_deletion');
   await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(transaction);
-  const user = await selectUsers(transaction).where('id', '=', id).forUpdate().executeTakeFirst();
-  // A concurrent request has deleted the account.
-  if (!user) return;
-  await assertNotLastAdmin(transaction, user);
-  await lockUserData(transaction, id);
   await deletePersonalNotifications(transaction, id);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
 }
 
+export const deleteUserDataJob: Job<{ userId: string }> = {
+  name: 'delete_user_data',
+  isBulk: true,
+  async run(context, { userId }) {
+    const { hasMore } = await posts.deleteUserData(context.database, userId);
+    if (hasMore) return enqueueJob(context, deleteUserDataJob, { userId });
+    await runInTransaction(context, ({ database }) => deleteUser(database, userId));
+  },
+};
+
+/** The account disappears at once; a job removes its data. */
 export async function deleteAccount(context: AppContext, login: Login): Promise<void> {
   const { id } = await authenticateUser(context, login);
-  const timeout = AbortSignal.timeout(RETRY_TIMEOUT_MS);
-  while (!timeout.aborted) {
-    try {
-      return await context.database
-        .transaction()
-        .execute((transaction) => deleteUser(transaction, id));
-    } catch (error) {
-      if (!(error instanceof pg.DatabaseError && LOCK_CONFLICT_CODES.includes(error.code ?? '')))
-        throw error;
-      await setTimeout(randomInt(LOCK_TIMEOUT_MS));
-    }
-  }
-  throw new ApiError(
-    'service_unavailable',
-    `rows of user ${id} stayed locked for ${RETRY_TIMEOUT_MS} ms`,
-  );
+  await runInTransaction(context, async ({ database }) => {
+    const user = await selectUsers(database).where('id', '=', id).forUpdate().executeTakeFirst();
+    // A concurrent request has deleted the account.
+    if (!user) return;
+    await assertNotLastAdmin(database, user);
+    await markUserDeleted(database, id);
+    await enqueueJob({ database }, deleteUserDataJob, { userId: id });
+  });
 }

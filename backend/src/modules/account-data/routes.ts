@@ -2,7 +2,7 @@ import { accountDataEndpoints } from '@reencuentro/contracts/account-data';
 
 import { implementEndpoints, type ServerModule } from '#http/routes';
 
-import { deleteAccount } from './deletion';
+import { deleteAccount, deleteUserDataJob } from './deletion';
 import { registerDeletionPage } from './deletion-page';
 import { exportOwnData } from './export';
 
@@ -11,5 +11,6 @@ export const accountDataModule: ServerModule = {
     exportOwnData,
     deleteAccount: (context, { body }) => deleteAccount(context, body),
   }),
+  jobs: [deleteUserDataJob],
   registerPages: registerDeletionPage,
 };

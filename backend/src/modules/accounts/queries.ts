@@ -1,4 +1,4 @@
-import type { User } from '@reencuentro/contracts/users';
+import type { User, UserStatus } from '@reencuentro/contracts/users';
 import { type Insertable, sql, type Updateable } from 'kysely';
 
 import type { Database } from '#adapters/database/connection';
@@ -9,6 +9,8 @@ import { type ApiError, createFieldError, requireFound } from '#http/api-error';
 import { buildSearchColumns, SEARCHED_FIELDS } from '#modules/members/search-document';
 
 export type UserRow = Omit<User, 'photoUrl'>;
+
+export const DELETED_ACCOUNT_NAME = 'Cuenta eliminada';
 
 const userColumns = [
   'users.id',
@@ -56,7 +58,11 @@ export function countWaitingReviews(database: Database) {
 }
 
 export function selectUsers(database: Database) {
-  return database.selectFrom('users').select(userColumns);
+  return database
+    .selectFrom('users')
+    .select(userColumns)
+    .where('users.status', '!=', 'deleted')
+    .$narrowType<{ status: UserStatus }>();
 }
 
 /** Reads an account and locks it until the transaction ends. */
@@ -93,6 +99,7 @@ export function insertUser(database: Database, values: Insertable<Users>): Promi
     .insertInto('users')
     .values({ ...values, ...buildSearchColumns(values) })
     .returning(userColumns)
+    .$narrowType<{ status: UserStatus }>()
     .executeTakeFirstOrThrow()
     .catch(convertEmailConflict);
 }
@@ -107,11 +114,24 @@ export function updateUser(
     const user = await update
       .set(values)
       .returning(userColumns)
+      .$narrowType<{ status: UserStatus }>()
       .executeTakeFirstOrThrow()
       .catch(convertEmailConflict);
     if (SEARCHED_FIELDS.some((field) => values[field] !== undefined)) {
       await update.set(buildSearchColumns(user)).execute();
     }
     return user;
+  });
+}
+
+/** Frees the address, and removes the name and photo from the office's lists. */
+export async function markUserDeleted(database: Database, id: string): Promise<void> {
+  await updateUser(database, id, {
+    status: 'deleted',
+    // Unique, and not an address that anyone could have registered.
+    email: id,
+    fullName: DELETED_ACCOUNT_NAME,
+    photoKey: null,
+    rejectReason: null,
   });
 }

@@ -3,11 +3,10 @@ import type { Page } from '@reencuentro/contracts/common';
 
 import type { AppContext } from '#context';
 import { fetchPage, type Keyset, mapPage } from '#http/pagination';
+import { DELETED_ACCOUNT_NAME } from '#modules/accounts/queries';
 import { matchesName } from '#modules/members/search-document';
 
 import { getActionLabel } from './labels';
-
-const DELETED_ACCOUNT_LABEL = 'Cuenta eliminada';
 
 const newestFirst: Keyset<'sequenceNumber'> = {
   direction: 'desc',
@@ -26,11 +25,11 @@ export async function listAuditEntries(
     .select(['actor.fullName as actorName', 'target.fullName as targetName'])
     .where((eb) => eb.or([matchesName('actor', q), matchesName('target', q)]));
   return mapPage(await fetchPage(query, newestFirst, cursor), (entry) => {
-    const targetName = entry.hasTargetUser && (entry.targetName ?? DELETED_ACCOUNT_LABEL);
+    const targetName = entry.hasTargetUser && (entry.targetName ?? DELETED_ACCOUNT_NAME);
     return {
       ...entry,
       actionLabel: getActionLabel(entry),
-      actorLabel: entry.actorName ?? DELETED_ACCOUNT_LABEL,
+      actorLabel: entry.actorName ?? DELETED_ACCOUNT_NAME,
       targetLabel: [targetName, entry.targetTitle].filter(Boolean).join(' · ') || null,
     };
   });

@@ -5,6 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext, ViewerContext } from '#context';
 import { createInstantKeyset, fetchPage } from '#http/pagination';
+import { selectUsers } from '#modules/accounts/queries';
 import { addMediaUrl, mediaColumns } from '#modules/media/service';
 import { addPhotoUrl, selectMemberSummary } from '#modules/members/summary';
 
@@ -55,9 +56,8 @@ async function loadItems(
 }
 
 async function loadAuthors(context: ViewerContext, items: ReviewedItem[]) {
-  const rows = await context.database
-    .selectFrom('users')
-    .select(['status', selectMemberSummary('users').as('member')])
+  const rows = await selectUsers(context.database)
+    .select(selectMemberSummary('users').as('member'))
     .where('id', '=', sql<string>`any(${items.flatMap(({ authorId }) => authorId ?? [])})`)
     .execute();
   return rows.map(({ status, member }) => ({ ...addPhotoUrl(context, member), status }));

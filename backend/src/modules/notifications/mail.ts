@@ -28,6 +28,7 @@ export const sendMailJob: Job<MailContent & { userId: string }> = {
       .selectFrom('users')
       .select(['email', 'fullName'])
       .where('id', '=', userId)
+      .where('status', '!=', 'deleted')
       .executeTakeFirst();
     if (recipient) await sendMail(context, recipient, content);
   },

@@ -3,7 +3,10 @@ import { sql } from 'kysely';
 import type { Database } from '#adapters/database/connection';
 import type { ViewerContext } from '#context';
 
+import { lockPost } from './queries';
 import { pollLabels } from './reportable';
+
+const DELETION_BATCH_SIZE = 200;
 
 export async function exportUserData({ database, viewer }: ViewerContext) {
   return {
@@ -43,21 +46,25 @@ export async function exportUserData({ database, viewer }: ViewerContext) {
 }
 
 /**
- * Locks the posts that deleting the user removes or recounts. Writers that arrive later then wait
- * for the deletion without holding a row that it needs.
+ * Removes one batch of the user's posts, likes, comments and votes. Each post has its own transaction,
+ * as in every other write, so that a large account neither blocks other members nor deadlocks with them.
  */
-export async function lockUserData(transaction: Database, userId: string): Promise<void> {
-  const ownPostIds = sql`select id from posts where author_id = ${userId}`;
-  // These rows come first, because removing one locks it before its trigger updates the post.
-  for (const table of ['likes', 'comments', 'poll_votes']) {
-    await sql`select count(*) from (
-      select from ${sql.table(table)} where post_id = any(array(${ownPostIds})) for update
-    ) as locked`.execute(transaction);
+export async function deleteUserData(database: Database, userId: string) {
+  const { rows } = await sql<{ id: string }>`
+    select id from posts where author_id = ${userId}
+    union all select post_id from likes where user_id = ${userId}
+    union all select post_id from comments where author_id = ${userId}
+    union all select post_id from poll_votes where user_id = ${userId}
+    limit ${DELETION_BATCH_SIZE}`.execute(database);
+  for (const postId of new Set(rows.map(({ id }) => id))) {
+    await database.transaction().execute(async (transaction) => {
+      await lockPost(transaction, postId);
+      await sql`with
+        deleted_like as (delete from likes where post_id = ${postId} and user_id = ${userId}),
+        deleted_comments as (delete from comments where post_id = ${postId} and author_id = ${userId}),
+        deleted_vote as (delete from poll_votes where post_id = ${postId} and user_id = ${userId})
+        delete from posts where id = ${postId} and author_id = ${userId}`.execute(transaction);
+    });
   }
-  await sql`select from posts where id = any(array(
-    ${ownPostIds}
-    union select post_id from likes where user_id = ${userId}
-    union select post_id from comments where author_id = ${userId}
-    union select post_id from poll_votes where user_id = ${userId}
-  )) for update`.execute(transaction);
+  return { hasMore: rows.length === DELETION_BATCH_SIZE };
 }
