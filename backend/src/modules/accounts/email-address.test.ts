@@ -52,3 +52,11 @@ test('an address that is taken before or after the request returns 409', async (
   );
   expect((await requestChange(member, email)).status).toBe(409);
 });
+
+test('an account can request five changes a day', async ({ server }) => {
+  const member = await createApprovedMember(server);
+  const statuses = [];
+  for (let index = 0; index < 6; index += 1)
+    statuses.push((await requestChange(member, `destino${index}@example.com`)).status);
+  expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
+});

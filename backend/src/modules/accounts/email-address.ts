@@ -1,12 +1,21 @@
 import type { EmailChange } from '@reencuentro/contracts/accounts';
 import type { User } from '@reencuentro/contracts/users';
+import { secondsInDay } from 'date-fns/constants';
 
 import type { ViewerContext } from '#context';
+import type { RateLimit } from '#http/rate-limits';
 
 import { redeemEmailCode, requestEmailCode } from './email-codes';
 import { verifyCurrentPassword } from './passwords';
 import { createEmailTakenError, findUserIdByEmail, lockUser, updateUser } from './queries';
 import { getOwnAccount } from './service';
+
+// The limit on codes is per recipient, and would let one account mail any number of addresses.
+const EMAIL_CHANGE_LIMIT: RateLimit = {
+  name: 'email_changes',
+  maxCount: 5,
+  windowSeconds: secondsInDay,
+};
 
 function getCodeOwner({ viewer }: ViewerContext) {
   return { userId: viewer.id, purpose: 'email_confirmation' as const };
@@ -22,6 +31,7 @@ export async function requestEmailChange(
   { email, currentPassword }: EmailChange,
 ): Promise<void> {
   await verifyCurrentPassword(context, 'currentPassword', currentPassword);
+  await context.rateLimiter.consume(EMAIL_CHANGE_LIMIT, context.viewer.id);
   const ownerId = await findUserIdByEmail(context.database, email);
   if (ownerId && ownerId !== context.viewer.id) throw createEmailTakenError();
   await requestEmailCode(context, getCodeOwner(context), email);
