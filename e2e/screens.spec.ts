@@ -44,19 +44,29 @@ async function checkScreen(page) {
   await expectNoHorizontalOverflow(page);
 }
 
-for (const [index, { audience, path }] of screenSamples.entries()) {
-  const width = WIDTHS[index % WIDTHS.length];
-  const colorScheme = COLOR_SCHEMES[index % COLOR_SCHEMES.length];
-
-  test(`${path} is accessible and fits for the ${audience} (${width}, ${colorScheme})`, async ({
+for (const audience of new Set(screenSamples.map(({ audience }) => audience))) {
+  // One page for all paths, because a new browser context compiles the app again.
+  test(`every screen of the ${audience} is accessible and fits`, async ({
     sample: { server, sessions, params },
     openApp,
   }) => {
+    test.slow();
     const account = sessions[audience] && new ApiClient(server.url, sessions[audience].token);
-    const url = buildPath(path, params);
-    const page = await openApp(account, url, { viewport: { width, height: 844 }, colorScheme });
-    await checkScreen(page);
-    await expect(page).toHaveURL(url);
+    const page = await openApp(account, 'about:blank');
+
+    for (const [index, sample] of screenSamples.entries()) {
+      if (sample.audience !== audience) continue;
+      const width = WIDTHS[index % WIDTHS.length];
+      const colorScheme = COLOR_SCHEMES[index % COLOR_SCHEMES.length];
+      await test.step(`${sample.path} (${width}, ${colorScheme})`, async () => {
+        const url = buildPath(sample.path, params);
+        await page.setViewportSize({ width, height: 844 });
+        await page.emulateMedia({ colorScheme });
+        await page.goto(url);
+        await checkScreen(page);
+        await expect(page).toHaveURL(url);
+      });
+    }
   });
 }
 

@@ -15,7 +15,7 @@ test("check 12: an album's photo zooms with a pinch and swipes to the next", asy
   await getButton(page, /Reencuentro de 2005/).click();
   await getButton(page, /^Foto 1 /).click();
   const photo = getPhoto(page, 'Recuerdo 1');
-  const getPhotoWidth = async () => Math.round((await photo.boundingBox()).width);
+  const getPhotoWidth = async () => Math.round((await photo.boundingBox())?.width ?? 0);
   await expect.poll(getPhotoWidth).toBe(390);
   const widthsByFrame = await photo.evaluateHandle((image) => {
     const widths = [];

@@ -1,8 +1,9 @@
-// Derives invalid requests for every route from the OpenAPI document and sends them over seed data.
+// Derives invalid requests for every route from the OpenAPI document, with the ids of real rows.
 import { randomUUID } from 'node:crypto';
 
-import { seedDatabase } from '@reencuentro/dev/seed/index';
 import { createAdministrator } from '@reencuentro/dev/testing/accounts';
+import { createActiveMember } from '@reencuentro/dev/testing/active-member';
+import { createTestAlbum } from '@reencuentro/dev/testing/albums';
 import { createFileForm } from '@reencuentro/dev/testing/media';
 import { listOperations } from '@reencuentro/dev/testing/openapi';
 import { test } from '@reencuentro/dev/testing/vitest';
@@ -102,7 +103,7 @@ function createRequests({ method, path, parameters = [], requestBody }, getId) {
 
 test('no invalid request causes a server error', { timeout: 300_000 }, async ({ startServer }) => {
   const server = await startServer({ settings: { WRITES_PER_MINUTE: '1000000' } });
-  await seedDatabase(server.context);
+  await createTestAlbum((await createActiveMember(server)).admin, 1);
   const idsByTable = {};
   for (const { schema, name, columns } of await server.database
     .withoutPlugins()
