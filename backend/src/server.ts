@@ -10,6 +10,7 @@ import { registerApi } from '#http/api';
 import { handleError } from '#http/error-handler';
 import { registerOpenApi } from '#http/openapi';
 import { RateLimiter } from '#http/rate-limits';
+import { closeConnectionsOnShutdown } from '#http/shutdown';
 import { registerSecurityHeaders, registerWebApp } from '#http/web-app';
 import { auditRoute } from '#modules/audit-log/recording';
 import { serverModules } from '#modules/index';
@@ -49,6 +50,7 @@ async function createApp(context: AppContext, { webDirectory, corsOrigins }: Ser
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);
+  closeConnectionsOnShutdown(app);
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.info(
       { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },

@@ -11,7 +11,6 @@ import { authorizeRequest } from './authentication';
 import { readIdempotencyKey } from './idempotency';
 import type { RateLimit } from './rate-limits';
 import type { Route } from './routes';
-import { closeConnectionsOnShutdown } from './shutdown';
 import { compileValidator } from './validation';
 
 declare module 'fastify' {
@@ -84,7 +83,6 @@ function registerRoute(
 }
 
 export function registerApi(api: FastifyInstance, context: AppContext, routes: Route[]): void {
-  closeConnectionsOnShutdown(api);
   api.register(multipart);
   // Scripts often send this content type on calls that have no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
@@ -96,8 +94,8 @@ export function registerApi(api: FastifyInstance, context: AppContext, routes: R
   api.setValidatorCompiler(compileValidator);
   // Parsing drops every key that the contract does not list, so a wide row cannot leak.
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    const compiledSchema = z.compile(schema);
-    return (data) => JSON.stringify(compiledSchema.parse(data));
+    let compiledSchema: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
   });
   api.decorateRequest('viewer', null);
   api.addHook('onRequest', (request, reply) => {

@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { Login, ProfileUpdate, Registration, Session } from '@reencuentro/contracts/accounts';
 import { MIN_GRAD_YEAR, type User, type UserStatus } from '@reencuentro/contracts/users';
 
@@ -7,6 +6,7 @@ import { ApiError, createFieldError, requireFound } from '#http/api-error';
 import { createStatusError } from '#http/authentication';
 import { replaceMedia } from '#modules/media/service';
 import { addPhotoUrl } from '#modules/members/summary';
+import { getCurrentYear } from '#modules/school/time';
 
 import { authenticateUser, hashPassword } from './passwords';
 import { insertUser, lockUser, selectUsers, updateUser, type UserRow } from './queries';
@@ -24,8 +24,8 @@ const REVIEWED_FIELDS = [
   'requestedGradYear',
 ] as const;
 
-function assertGradYear({ clock, config }: AppContext, gradYear: number): void {
-  const currentYear = new TZDate(clock.now(), config.SCHOOL_TIME_ZONE).getFullYear();
+function assertGradYear(context: AppContext, gradYear: number): void {
+  const currentYear = getCurrentYear(context);
   if (gradYear <= currentYear) return;
   const problem = `must be between ${MIN_GRAD_YEAR} and ${currentYear}, received ${gradYear}`;
   throw createFieldError('invalid_input', 'gradYear', problem);

@@ -8,7 +8,7 @@ import type { AppContext } from '#context';
 import { type CsvColumns, streamCsv } from '#http/csv';
 import { iterateRows } from '#http/pagination';
 import type { UserRow } from '#modules/accounts/queries';
-import { formatSchoolTime } from '#modules/events/school-time';
+import { formatSchoolTime } from '#modules/school/time';
 
 import { selectFilteredUsers, userKeysets } from './lists';
 

@@ -113,6 +113,14 @@ test('a hidden opportunity leaves the lists, the cities and the notifications', 
   );
 });
 
+test("deleting another member's hidden comment returns 404", async ({ server }) => {
+  const [admin, author, otherMember] = await createAccounts(server);
+  const post = await admin.call('POST', '/posts', { text: 'Hola' });
+  const comment = await author.call('POST', `/posts/${post.id}/comments`, { text: 'Uno' });
+  await moderateItem(admin, 'hide', 'comment', comment);
+  expect((await otherMember.request('DELETE', `/comments/${comment.id}`)).status).toBe(404);
+});
+
 test('commentCount follows a hide, a repeated delete and an account deletion', async ({
   server,
 }) => {
@@ -130,6 +138,7 @@ test('commentCount follows a hide, a repeated delete and an account deletion', a
   const commentCounts = [];
   for (const runStep of steps) {
     await runStep();
+    await waitForJobs(server);
     commentCounts.push((await admin.call('GET', postPath)).commentCount);
   }
   expect(commentCounts).toEqual([2, 1, 1, 1, 0]);

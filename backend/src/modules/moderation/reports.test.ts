@@ -142,6 +142,7 @@ test('a case outlives its reporter and ends with its target', async ({ server })
   const { author, reporter, post, findCase } = await createParticipants(server);
   await reportItem(reporter, 'post', post);
   await reporter.call('POST', '/auth/delete-account', reporter);
+  await waitForJobs(server);
   expect((await findCase(post)).reports).toEqual([]);
 
   await author.call('DELETE', `/posts/${post.id}`);

@@ -60,6 +60,13 @@ export async function listComments(
   return mapPage(page, (row) => addAuthorPhotoUrl(context, row));
 }
 
+async function getComment(context: ViewerContext, id: string): Promise<Comment> {
+  const row = await selectComments(context.database, context.viewer.id)
+    .where('comments.id', '=', id)
+    .executeTakeFirst();
+  return addAuthorPhotoUrl(context, requireFound(row, 'comment', id));
+}
+
 export async function createComment(
   context: ViewerContext,
   postId: string,
@@ -80,22 +87,26 @@ export async function createComment(
       actorId: context.viewer.id,
     });
   });
-  const row = await selectComments(context.database, context.viewer.id)
-    .where('comments.id', '=', commentId)
-    .executeTakeFirst();
-  return addAuthorPhotoUrl(context, requireFound(row, 'comment', commentId));
+  return getComment(context, commentId);
+}
+
+export async function assertCommentVisible(context: ViewerContext, id: string): Promise<void> {
+  await getPostAuthorId(context, (await getComment(context, id)).postId);
 }
 
 export function deleteComment(context: ViewerContext, id: string): Promise<void> {
-  return runInTransaction(context, async ({ database, viewer }) => {
+  return runInTransaction(context, async (context) => {
+    const { database, viewer } = context;
     const row = await database
       .selectFrom('comments')
       .select(['authorId', 'postId'])
       .where('id', '=', id)
       .executeTakeFirst();
     const { authorId, postId } = requireFound(row, 'comment', id);
-    if (authorId !== viewer.id)
+    if (authorId !== viewer.id) {
+      await assertCommentVisible(context, id);
       throw new ApiError('forbidden', `only its author can delete comment ${id}`);
+    }
     await lockPost(database, postId);
     await database.deleteFrom('comments').where('id', '=', id).execute();
   });

@@ -1,33 +1,27 @@
 import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 import type { NewPost } from '@reencuentro/contracts/posts';
-import { normalizeSearchText } from '@reencuentro/contracts/text';
 import type { MemberSummary } from '@reencuentro/contracts/users';
 
 import type { ViewerContext } from '#context';
 import { ApiError } from '#http/api-error';
 import { selectConnectedMembers } from '#modules/connections/connected-members';
+import { matchesName } from '#modules/members/search-document';
 import { addPhotoUrl, selectMemberSummary } from '#modules/members/summary';
 import { notifyMembers } from '#modules/notifications/delivery';
 
 const MAX_SUGGESTIONS = 8;
-const nameCollator = new Intl.Collator('es');
 
 export async function suggestMentions(
   context: ViewerContext,
   query: string,
 ): Promise<MemberSummary[]> {
-  const queryWords = normalizeSearchText(query).split(' ');
   const rows = await selectConnectedMembers(context)
     .select(selectMemberSummary('users').as('member'))
+    .where(matchesName('users', query))
+    .orderBy('users.sortName')
+    .limit(MAX_SUGGESTIONS)
     .execute();
-  return rows
-    .map(({ member }) => member)
-    .filter(({ fullName }) =>
-      queryWords.every((word) => ` ${normalizeSearchText(fullName)}`.includes(` ${word}`)),
-    )
-    .sort((left, right) => nameCollator.compare(left.fullName, right.fullName))
-    .slice(0, MAX_SUGGESTIONS)
-    .map((member) => addPhotoUrl(context, member));
+  return rows.map(({ member }) => addPhotoUrl(context, member));
 }
 
 /** Stores a new post's mentions and notifies each mentioned member once. */

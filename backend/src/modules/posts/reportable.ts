@@ -2,9 +2,8 @@ import { buildPath, linkPaths } from '@reencuentro/contracts/links';
 import { sql } from 'kysely';
 
 import type { ViewerContext } from '#context';
-import { requireFound } from '#http/api-error';
-import { isContentVisible } from '#visibility/predicates';
 
+import { assertCommentVisible } from './comments';
 import { getPostAuthorId } from './service';
 
 export const pollLabels = sql<string[]>`array(
@@ -28,16 +27,7 @@ export const reportablePosts = {
 };
 
 export const reportableComments = {
-  async assertVisible(context: ViewerContext, id: string) {
-    const row = await context.database
-      .selectFrom('comments')
-      .innerJoin('users as author', 'author.id', 'comments.authorId')
-      .select('postId')
-      .where('comments.id', '=', id)
-      .where(isContentVisible(context.viewer.id, 'comments', 'author'))
-      .executeTakeFirst();
-    await getPostAuthorId(context, requireFound(row, 'comment', id).postId);
-  },
+  assertVisible: assertCommentVisible,
 
   async listForReview({ database }: ViewerContext, ids: string[]) {
     const rows = await database

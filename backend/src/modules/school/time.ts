@@ -11,3 +11,7 @@ export function formatSchoolTime(
 ): string {
   return format(instant, pattern, { locale: es, in: tz(config.SCHOOL_TIME_ZONE) });
 }
+
+export function getCurrentYear(context: AppContext): number {
+  return Number(formatSchoolTime(context, context.clock.now(), 'yyyy'));
+}

@@ -10,7 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '#context';
 import { createFieldError } from '#http/api-error';
 import { receiveUpload } from '#http/uploads';
-import { formatSchoolTime } from '#modules/school/time';
+import { getCurrentYear } from '#modules/school/time';
 
 import { mergeRecords } from './merge';
 import { parseRecordFile } from './parser-process';
@@ -29,8 +29,7 @@ export function importRecordFile(
 ): Promise<ImportReport> {
   const limit = { maxMegabytes: MAX_IMPORT_MEGABYTES, errorCode: 'record_file_too_large' as const };
   return receiveUpload(request, limit, async (upload) => {
-    const currentYear = Number(formatSchoolTime(context, context.clock.now(), 'yyyy'));
-    const maxGradYear = currentYear + MAX_YEARS_UNTIL_GRADUATION;
+    const maxGradYear = getCurrentYear(context) + MAX_YEARS_UNTIL_GRADUATION;
     const { batchPaths, ...file } = await parseRecordFile({
       ...upload,
       columns,

@@ -1,1 +1,0 @@
-export { formatSchoolTime } from '#modules/school/time';
