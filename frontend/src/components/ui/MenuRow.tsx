@@ -57,7 +57,7 @@ export function MenuRow({
         <Row canWrap justify="space-between" style={styles.labelRow}>
           <Text color={color} style={styles.label}>
             {label}
-          </Text>{' '}
+          </Text>
           {value !== undefined && (
             <Text variant="caption" color="secondaryText">
               {value}
