@@ -8,6 +8,7 @@ import { createStyles } from '@/contexts/theme';
 
 import type { ModalLayerProps } from './modal-layer-props';
 import { ModalLayer } from './ModalLayer';
+import { OverlayToast } from './Toast';
 
 interface OverlayProps extends ModalLayerProps {
   position: 'center' | 'bottom';
@@ -43,6 +44,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
           {children}
         </View>
       </KeyboardAvoidingView>
+      <OverlayToast />
     </ModalLayer>
   );
 }

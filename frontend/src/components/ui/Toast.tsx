@@ -1,5 +1,8 @@
+import { useId, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { metrics } from '@/constants/theme';
 import { createStyles } from '@/contexts/theme';
@@ -7,6 +10,13 @@ import { createStyles } from '@/contexts/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+type ToastContent = Pick<ToastShowParams, 'type' | 'text1'>;
+
+/** `overlayIds` lists the open overlays, the topmost last. */
+const useToastStore = create<{ content?: ToastContent; overlayIds: string[] }>(() => ({
+  overlayIds: [],
+}));
 
 const useStyles = createStyles((colors) => ({
   toast: {
@@ -22,11 +32,21 @@ const useStyles = createStyles((colors) => ({
     boxShadow: '0px 6px 20px rgba(0, 0, 0, 0.18)',
   },
   message: { flexShrink: 1 },
+  overlayLayer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
 }));
 
-function ToastPill({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function useTopOffset(): number {
+  return useSafeAreaInsets().top + 10;
+}
+
+function ToastPill({ type, text1 }: ToastContent) {
   const styles = useStyles();
-  if (!isVisible) return null;
   const isError = type === 'error';
   return (
     <Row role="alert" gap={10} style={styles.toast}>
@@ -42,12 +62,50 @@ function ToastPill({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   );
 }
 
-const toastConfig: ToastConfig = {
-  success: (params) => <ToastPill {...params} />,
-  error: (params) => <ToastPill {...params} />,
-};
+function RootToast(content: ToastContent) {
+  const hasOverlay = useToastStore((state) => state.overlayIds.length > 0);
+  return hasOverlay ? null : <ToastPill {...content} />;
+}
+
+const renderToast: ToastConfig[string] = ({ isVisible, type, text1 }) =>
+  isVisible && <RootToast type={type} text1={text1} />;
+
+const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
 
 /** Shows what `showToast` sends. */
 export function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + 10} />;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={useTopOffset()}
+      onShow={(content) => useToastStore.setState({ content })}
+      onHide={() => useToastStore.setState({ content: undefined })}
+    />
+  );
+}
+
+/**
+ * Draws the toast of `ToastHost` inside the topmost overlay, whose backdrop covers the host.
+ * A second host would lose its toast when the overlay closes.
+ */
+export function OverlayToast() {
+  const styles = useStyles();
+  const top = useTopOffset();
+  const overlayId = useId();
+  const content = useToastStore((state) =>
+    state.overlayIds.at(-1) === overlayId ? state.content : undefined,
+  );
+  useLayoutEffect(() => {
+    useToastStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
+    return () =>
+      useToastStore.setState(({ overlayIds }) => ({
+        overlayIds: overlayIds.filter((id) => id !== overlayId),
+      }));
+  }, [overlayId]);
+  if (!content) return null;
+  return (
+    <View style={[styles.overlayLayer, { top }]}>
+      <ToastPill {...content} />
+    </View>
+  );
 }
