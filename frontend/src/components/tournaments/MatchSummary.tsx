@@ -1,3 +1,6 @@
+import { useScreenLayout } from '@/contexts/screen-layout';
+import { estimateMinNameWidth } from './team-name-width';
+import { textVariants } from '@/constants/fonts';
 import type { Match } from '@reencuentro/contracts/matches';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -14,8 +17,7 @@ import { formatScheduledTime, isSameWallClock } from '@/utils/time-zones';
 
 import { matchStatusLabels } from './labels';
 
-// A longer word would break beside the score on a phone, so the teams go above and below it.
-const MAX_INLINE_WORD_LENGTH = 11;
+const SCORE_WIDTH = 84;
 
 interface MatchSummaryProps {
   match: Match;
@@ -47,9 +49,13 @@ export function MatchSummary({ match, ownTeamId, caption, menu }: MatchSummaryPr
   const isScheduled = status === 'scheduled';
   const time = formatDate(startsAt, 'HH:mm');
   const { fontScale } = useWindowDimensions();
-  const isStacked = `${match.homeTeamName} ${match.awayTeamName}`
-    .split(' ')
-    .some((word) => word.length * fontScale > MAX_INLINE_WORD_LENGTH);
+  // A name that would break beside the score moves both teams above and below it.
+  const minNameWidth = estimateMinNameWidth(
+    [match.homeTeamName, match.awayTeamName],
+    textVariants.body.fontSize,
+  );
+  const availableWidth = useScreenLayout().contentWidth - 2 * metrics.cardPadding;
+  const isStacked = (2 * minNameWidth + SCORE_WIDTH) * fontScale > availableWidth;
   const footnote = joinDetails(
     status === 'played' &&
       match.homePenalties !== null &&

@@ -12,6 +12,7 @@ import { createStyles } from '@/contexts/theme';
 
 const GAP = 4;
 const INPUT_WIDTH = 62;
+const MAX_INPUT_FONT_SCALE = 1.4;
 const MAX_PRESET_COUNT = 8;
 
 const useStyles = createStyles((colors) => ({
@@ -81,6 +82,7 @@ export function ScoreField<Input extends FieldValues, Output>({
         <TextInput
           aria-label={`${label}: otro marcador`}
           placeholder="Otro"
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           inputMode="numeric"
           value={text}
           onChangeText={changeText}

@@ -1,5 +1,7 @@
+import { estimateMinNameWidth } from './team-name-width';
+import { textVariants } from '@/constants/fonts';
 import type { Standing } from '@reencuentro/contracts/tournaments';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text, type TextProps } from '@/components/ui/Text';
@@ -23,20 +25,33 @@ export const STANDINGS_LEGEND = columns
 
 // Rows extend this far into the card's padding, so that a highlighted row has room around its text.
 const ROW_OUTSET = 8;
-const MIN_TABLE_WIDTH = 270;
+const ROW_PADDING = 4;
+const RANK_FLEX = 0.8;
+const NAME_FLEX = 3.7;
 const FLEX_PER_DIGIT = 0.47;
+// Above this scale, seven columns no longer fit on the narrowest phone.
+const MAX_VALUE_FONT_SCALE = 1.6;
 
 const useStyles = createStyles((colors) => ({
-  scrollView: { marginHorizontal: -ROW_OUTSET, marginVertical: -6 },
-  row: { minHeight: 38, paddingHorizontal: 4, paddingVertical: 4, borderRadius: 12 },
+  table: { marginHorizontal: -ROW_OUTSET, marginVertical: -6 },
+  row: { minHeight: 38, padding: ROW_PADDING, borderRadius: 12 },
   ownRow: { backgroundColor: colors.primaryContainer },
-  rank: { flex: 0.8 },
-  name: { flex: 3.7, minWidth: 0, paddingLeft: 4, textAlign: 'left' },
-  cell: { flex: 1, textAlign: 'center' },
+  rank: { flex: RANK_FLEX },
+  name: { flex: NAME_FLEX, minWidth: 0, paddingLeft: 4, textAlign: 'left' },
+  stackedName: { flexBasis: '100%', paddingHorizontal: 4, paddingTop: 4 },
+  cell: { flex: 1, minWidth: 12, textAlign: 'center' },
 }));
 
 function Cell({ style, ...props }: TextProps) {
-  return <Text role="cell" variant="caption" style={[useStyles().cell, style]} {...props} />;
+  return (
+    <Text
+      role="cell"
+      variant="caption"
+      maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      style={[useStyles().cell, style]}
+      {...props}
+    />
+  );
 }
 
 function HeaderCell(props: TextProps) {
@@ -55,11 +70,11 @@ interface StandingsTableProps {
   ownTeamId: string | null;
 }
 
-/** Fills a card, and scrolls sideways once large text no longer fits. */
+/** Fills a card. Names that do not fit beside their values go on a line above them. */
 export function StandingsTable({ label, standings, ownTeamId }: StandingsTableProps) {
   const styles = useStyles();
   const availableWidth = useScreenLayout().contentWidth - 2 * (metrics.cardPadding - ROW_OUTSET);
-  const width = Math.max(availableWidth, MIN_TABLE_WIDTH * useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
 
   // A column widens once its values have three digits, as basketball scores do.
   const sizedColumns = columns.map((column) => {
@@ -67,8 +82,22 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
     return { ...column, style: { flex: Math.max(1, digitCount * FLEX_PER_DIGIT) } };
   });
 
+  const totalFlex = sizedColumns.reduce(
+    (sum, { style }) => sum + style.flex,
+    RANK_FLEX + NAME_FLEX,
+  );
+  const nameWidth = (availableWidth * NAME_FLEX) / totalFlex - 2 * ROW_PADDING;
+  const teamNames = standings.map(({ teamName }) => teamName);
+  const isStacked =
+    estimateMinNameWidth(teamNames, textVariants.caption.fontSize * fontScale) > nameWidth;
+
   function renderRow(standing: Standing, index: number) {
     const isOwnTeam = standing.teamId === ownTeamId;
+    const nameProps: TextProps = {
+      role: 'rowheader',
+      weight: 'semibold',
+      color: isOwnTeam ? 'primaryText' : 'text',
+    };
     return (
       <Row
         key={standing.teamId}
@@ -76,17 +105,23 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
         accessible
         aria-label={describeRow(standing, index + 1, isOwnTeam)}
         gap={0}
+        canWrap={isStacked}
         style={[styles.row, isOwnTeam && styles.ownRow]}
       >
-        <Cell style={styles.rank}>{index + 1}</Cell>
-        <Cell
-          role="rowheader"
-          weight="semibold"
-          color={isOwnTeam ? 'primaryText' : 'text'}
-          style={styles.name}
-        >
-          {standing.teamName}
-        </Cell>
+        {isStacked ? (
+          <Text
+            variant="caption"
+            style={styles.stackedName}
+            {...nameProps}
+          >{`${index + 1}. ${standing.teamName}`}</Text>
+        ) : (
+          <>
+            <Cell style={styles.rank}>{index + 1}</Cell>
+            <Cell style={styles.name} {...nameProps}>
+              {standing.teamName}
+            </Cell>
+          </>
+        )}
         {sizedColumns.map(({ field, style }) => (
           <Cell
             key={field}
@@ -101,21 +136,25 @@ export function StandingsTable({ label, standings, ownTeamId }: StandingsTablePr
   }
 
   return (
-    <ScrollView horizontal scrollEnabled={width > availableWidth} style={styles.scrollView}>
-      <View role="table" aria-label={label} style={{ width }}>
-        <Row role="row" gap={0} style={styles.row}>
-          <HeaderCell aria-label="Posición" style={styles.rank}>
-            #
-          </HeaderCell>
-          <HeaderCell style={styles.name}>Equipo</HeaderCell>
-          {sizedColumns.map((column) => (
-            <HeaderCell style={column.style} key={column.field} aria-label={column.label}>
-              {column.abbreviation}
+    <View role="table" aria-label={label} style={styles.table}>
+      <Row role="row" gap={0} style={styles.row}>
+        {isStacked ? (
+          <View role="columnheader" aria-label="Equipo" />
+        ) : (
+          <>
+            <HeaderCell aria-label="Posición" style={styles.rank}>
+              #
             </HeaderCell>
-          ))}
-        </Row>
-        {standings.map(renderRow)}
-      </View>
-    </ScrollView>
+            <HeaderCell style={styles.name}>Equipo</HeaderCell>
+          </>
+        )}
+        {sizedColumns.map((column) => (
+          <HeaderCell style={column.style} key={column.field} aria-label={column.label}>
+            {column.abbreviation}
+          </HeaderCell>
+        ))}
+      </Row>
+      {standings.map(renderRow)}
+    </View>
   );
 }
