@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +13,8 @@ import { tabs } from './routes';
 import type { TabName } from './types';
 
 const BAR_RADIUS = metrics.tabBarHeight / 2;
+// In a narrower window, the longest label already fills its tab.
+const MIN_LABEL_SCALING_WIDTH = 360;
 
 const useStyles = createStyles((colors) => ({
   container: {
@@ -58,6 +60,7 @@ export function TabBar({
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const canScaleLabels = useWindowDimensions().width >= MIN_LABEL_SCALING_WIDTH;
 
   function selectTab(name: TabName) {
     void selectionAsync();
@@ -87,7 +90,12 @@ export function TabBar({
               <View style={isActive && styles.glow}>
                 <Icon name={icon} size={22} color={color} />
               </View>
-              <Text variant="tabLabel" color={color} numberOfLines={1}>
+              <Text
+                variant="tabLabel"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={canScaleLabels}
+              >
                 {title}
               </Text>
             </Touchable>

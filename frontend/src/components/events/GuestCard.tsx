@@ -13,7 +13,7 @@ import type { CheckInController } from './useCheckInController';
 
 const styles = StyleSheet.create({
   headline: { flexGrow: 100, flexShrink: 1, flexBasis: 260 },
-  actions: { flexGrow: 1 },
+  actions: { flexGrow: 1, flexShrink: 1 },
 });
 
 export function GuestHeadline({

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { countCodePoints } from '@reencuentro/contracts/text';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
@@ -24,14 +25,17 @@ interface FieldFrameProps extends PropsWithChildren {
   counter?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  labelRow: { rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
+});
+
 /** The label above an input, and its error or hint below. */
 export function FieldFrame({ label, hint, errorMessage, counter, children }: FieldFrameProps) {
   return (
     <Column gap={6}>
-      <Row>
-        <Column isFlexible>
-          <Text>{label}</Text>
-        </Column>
+      <Row canWrap justify="flex-end" style={styles.labelRow}>
+        <Text style={styles.label}>{label}</Text>
         {counter}
       </Row>
       {children}

@@ -38,7 +38,13 @@ const formSchema = z.object({
 });
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: metrics.touchTarget },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: metrics.touchTarget,
+    paddingVertical: 6,
+  },
 });
 
 export function ReportSheet({ target, onClose }: { target: Target; onClose: () => void }) {

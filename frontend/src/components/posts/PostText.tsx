@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { InlineLink, LinkedText } from '@/components/ui/LinkedText';
-import { Text } from '@/components/ui/Text';
+import { scaleLineLimit, Text } from '@/components/ui/Text';
 
 const PREVIEW_LINE_COUNT = 6;
 // More than the preview holds at the column's full width.
@@ -24,7 +24,8 @@ export function PostText({
 }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (text.trim() === '') return null;
-  const isLong = text.length > LONG_TEXT_LENGTH || text.split('\n').length > PREVIEW_LINE_COUNT;
+  const isLong =
+    text.length > LONG_TEXT_LENGTH || text.split('\n').length > scaleLineLimit(PREVIEW_LINE_COUNT);
   const isCollapsed = isTruncated && isLong && !isExpanded;
   return (
     <>

@@ -1,3 +1,4 @@
+import { RowIcon } from './RowIcon';
 import { StyleSheet } from 'react-native';
 
 import { metrics } from '@/constants/theme';
@@ -34,7 +35,6 @@ const styles = StyleSheet.create({
   },
   labelRow: { rowGap: 0 },
   label: { flexShrink: 1 },
-  icon: { width: 22, textAlign: 'center' },
 });
 
 /** An icon row. A titled group of them is `<Card title="…" gap={0}>`. */
@@ -52,7 +52,7 @@ export function MenuRow({
   const color = isDestructive ? 'error' : 'text';
   return (
     <Touchable aria-busy={isRunning} onPress={handlePress} style={styles.row}>
-      <Icon name={icon} color={color} style={styles.icon} />
+      <RowIcon name={icon} color={color} />
       <Column isFlexible>
         <Row canWrap justify="space-between" style={styles.labelRow}>
           <Text color={color} style={styles.label}>
@@ -63,7 +63,6 @@ export function MenuRow({
               {value}
             </Text>
           )}
-          {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
         </Row>
         {description !== undefined && (
           <Text variant="caption" color="secondaryText">
@@ -71,6 +70,7 @@ export function MenuRow({
           </Text>
         )}
       </Column>
+      {badgeCount > 0 && <Chip tone="positive" label={formatNumber(badgeCount)} />}
       {hasChevron && <Icon name="chevron-right" size={16} color="secondaryText" />}
     </Touchable>
   );

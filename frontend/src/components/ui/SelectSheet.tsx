@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: metrics.inputHeight,
     paddingHorizontal: 4,
+    paddingVertical: 6,
     outlineOffset: -2,
   },
   label: { flex: 1 },

@@ -12,7 +12,8 @@ export function Column({ gap, align, justify, isFlexible, style, ...props }: Sta
   return (
     <View
       style={[
-        { gap, alignItems: align, justifyContent: justify },
+        // In a browser, an inline `gap` would override a `rowGap` or `columnGap` of `style`.
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
         isFlexible && { flex: 1 },
         style,
       ]}

@@ -1,9 +1,10 @@
+import { RowIcon } from './RowIcon';
 import { StyleSheet, Switch } from 'react-native';
 
 import { metrics } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,7 +27,6 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     paddingVertical: 6,
   },
-  icon: { width: 22, textAlign: 'center' },
 });
 
 export function SwitchRow({
@@ -41,7 +41,7 @@ export function SwitchRow({
   // react-native-web reads the thumb's colour in the on state from `activeThumbColor`.
   const thumbColors = { thumbColor: colors.onBackdrop, activeThumbColor: colors.onBackdrop };
   return (
-    <Row gap={10}>
+    <Row gap={6}>
       {/* The label enlarges the touch target; the switch is the one accessible control. */}
       <Touchable
         role="none"
@@ -51,7 +51,7 @@ export function SwitchRow({
         onPress={() => onChange(!value)}
         style={styles.label}
       >
-        {icon && <Icon name={icon} style={styles.icon} />}
+        {icon && <RowIcon name={icon} />}
         <Column isFlexible>
           <Text>{label}</Text>
           {description !== undefined && (

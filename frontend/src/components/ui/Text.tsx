@@ -1,4 +1,5 @@
 import {
+  PixelRatio,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -21,14 +22,22 @@ const variantStyles = StyleSheet.create(textVariants);
 const maxFontScales: Partial<Record<keyof typeof textVariants, number>> = {
   display: 1.3,
   title: 1.5,
+  heading: 1.6,
   tabLabel: 1.2,
 };
+
+/** A limit of several lines grows with the font, so that large text shows as many words. */
+export function scaleLineLimit(lineLimit: number): number {
+  if (lineLimit <= 1) return lineLimit;
+  return Math.round(lineLimit * Math.max(PixelRatio.getFontScale(), 1));
+}
 
 export function Text({
   variant = 'body',
   weight,
   color = 'text',
   align,
+  numberOfLines,
   style,
   ...props
 }: TextProps) {
@@ -36,6 +45,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      numberOfLines={numberOfLines && scaleLineLimit(numberOfLines)}
       style={[
         variantStyles[variant],
         // In a browser, a flex item without `minWidth` cannot shrink below its longest word.

@@ -1,3 +1,4 @@
+import { useHasShortLines } from './useHasShortLines';
 import { useId, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +32,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0px 6px 20px rgba(0, 0, 0, 0.18)',
   },
+  wideToast: { marginHorizontal: metrics.screenMargin },
   message: { flexShrink: 1 },
   overlayLayer: {
     position: 'absolute',
@@ -47,9 +49,10 @@ function useTopOffset(): number {
 
 function ToastPill({ type, text1 }: ToastContent) {
   const styles = useStyles();
+  const hasShortLines = useHasShortLines();
   const isError = type === 'error';
   return (
-    <Row role="alert" gap={10} style={styles.toast}>
+    <Row role="alert" gap={10} style={[styles.toast, hasShortLines && styles.wideToast]}>
       <Icon
         name={isError ? 'alert' : 'check-circle-fill'}
         size={18}

@@ -1,3 +1,4 @@
+import { useHasShortLines } from '@/components/ui/useHasShortLines';
 import { type Album, albumEndpoints } from '@reencuentro/contracts/albums';
 import { useState } from 'react';
 
@@ -30,7 +31,7 @@ export function AlbumsScreen({ navigation }: ScreenProps<'Albums'>) {
       <PagedList
         list={albums}
         renderItem={renderAlbum}
-        columnCount={2}
+        columnCount={useHasShortLines() ? 1 : 2}
         gap={15}
         emptyState={{
           icon: 'image',

@@ -1,3 +1,4 @@
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { checkInEndpoints, type GuestQuery } from '@reencuentro/contracts/check-ins';
 import { eventEndpoints, type SchoolEvent } from '@reencuentro/contracts/events';
 import { lazy, Suspense, useState } from 'react';
@@ -70,6 +71,8 @@ export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
   });
   const eventQuery = useEntityQuery(eventEntity, eventEndpoints.getEvent, id);
   const event = eventQuery.data;
+  // With large text, the outcome can be taller than the window.
+  const maxFooterHeight = useWindowDimensions().height / 2;
   const closeOverlay = () => setOverlay(undefined);
   const outcome = controller.attempt && <CheckInOutcome controller={controller} />;
 
@@ -87,7 +90,10 @@ export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
           <IconButton icon="download" label="Exportar lista" onPress={() => exportGuests(event)} />
         )
       }
-      footer={!overlay && outcome}
+      footer={
+        !overlay &&
+        outcome && <ScrollView style={{ maxHeight: maxFooterHeight }}>{outcome}</ScrollView>
+      }
     >
       {event ? (
         <PagedList

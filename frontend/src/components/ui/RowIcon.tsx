@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import type { ColorName } from '@/constants/theme';
+import { useHasShortLines } from './useHasShortLines';
+
+const styles = StyleSheet.create({ icon: { width: 22, textAlign: 'center' } });
+
+/** A row's leading icon; it is omitted when the label needs its width. */
+export function RowIcon(props: { name: IconName; color?: ColorName }) {
+  return useHasShortLines() ? null : <Icon {...props} style={styles.icon} />;
+}
