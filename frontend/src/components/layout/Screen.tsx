@@ -4,6 +4,7 @@ import {
   Animated,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -71,6 +72,8 @@ export function Screen({ title, actions, footer, isWide, hasSolidBar, children }
       hasFooter,
       scrollProps: {
         contentContainerStyle: { paddingHorizontal, paddingBottom },
+        // Makes a browser scroll the focused control out from under the tab bar.
+        ...Platform.select({ web: { style: { scrollPaddingBottom: paddingBottom } } }),
         keyboardShouldPersistTaps: 'handled' as const,
         scrollEventThrottle: 16,
         onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

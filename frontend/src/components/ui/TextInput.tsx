@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   View,
@@ -29,12 +30,22 @@ export const useInputStyles = createStyles((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   // Safari on iOS zooms the page when a focused input's font is below 16.
-  text: { fontFamily: fontFamilies.regular, fontSize: 16, color: colors.text },
+  text: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    color: colors.text,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
+  },
   invalid: { borderColor: colors.error },
 }));
 
 const useStyles = createStyles(() => ({
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    textAlignVertical: 'top',
+    // A phone's input grows with its text by default.
+    ...Platform.select({ web: { fieldSizing: 'content', maxHeight: 360 } }),
+  },
   withLeading: { paddingLeft: 50 },
   withTrailing: { paddingRight: 52 },
   leading: {
@@ -63,6 +74,8 @@ export function TextInput({ isInvalid, leading, trailing, style, ...props }: Tex
           inputStyles.pill,
           inputStyles.text,
           isInvalid && inputStyles.invalid,
+          // Inline, to override the page's `:focus-visible` rule.
+          isInvalid && { outlineColor: colors.error, outlineOffset: -1 },
           props.multiline && styles.multiline,
           Boolean(leading) && styles.withLeading,
           Boolean(trailing) && styles.withTrailing,
