@@ -58,6 +58,7 @@ export const metrics = {
   cardRadius: 20,
   cardPadding: 16,
   cardGap: 20,
+  coverAspectRatio: 2,
   pillRadius: 999,
   touchTarget: 44,
   inputHeight: 48,

@@ -23,6 +23,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 10,
     borderRadius: 12,
   },
+  // Aligns a lone box with the right edge of a card's content.
+  unlabeledTarget: { marginRight: -10 },
   box: {
     width: 24,
     height: 24,
@@ -44,7 +46,7 @@ export function Checkbox({ label, showsLabel, isChecked, onChange }: CheckboxPro
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.target}
+      style={[styles.target, !showsLabel && styles.unlabeledTarget]}
     >
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon name="check" size={16} color="onPrimary" />}

@@ -30,15 +30,19 @@ export function ManagedMemberCard({ member }: { member: ManagedUser }) {
   const params = { id };
 
   return (
-    <Card role="article">
+    <Card role="article" fillsCell>
       <Row gap={0}>
         <MemberHeadline
           member={member}
-          details={[joinDetails(formatGradYear(member), formatLocation(member))]}
+          details={[
+            joinDetails(formatGradYear(member), formatLocation(member)),
+            member.memberNumber && `N.º ${member.memberNumber}`,
+          ]}
           linksToProfile={isActive}
         />
         <OverflowMenu
           label={`Administrar a ${fullName}`}
+          isInCard
           items={[
             isActive &&
               role === 'member' && {
@@ -84,7 +88,6 @@ export function ManagedMemberCard({ member }: { member: ManagedUser }) {
       <LabeledValues
         entries={{
           Correo: member.email,
-          'N.º de socio': member.memberNumber,
           'Motivo de la suspensión': member.suspendReason,
         }}
       />

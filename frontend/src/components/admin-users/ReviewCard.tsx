@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { adminUserEndpoints, type ManagedUser } from '@reencuentro/contracts/admin-users';
 import { type ReactNode, useState } from 'react';
 
@@ -16,6 +17,8 @@ import { ReasonDialog } from './ReasonDialog';
 import { RecordMatchSummary } from './RecordMatchSummary';
 
 const { acceptChangeRequest, approveUser, declineChangeRequest, rejectUser } = adminUserEndpoints;
+
+const styles = StyleSheet.create({ actions: { marginTop: 'auto' } });
 
 /** An application, or a member's request for another name or class year. */
 export function ReviewCard({ user, checkbox }: { user: ManagedUser; checkbox: ReactNode }) {
@@ -46,7 +49,7 @@ export function ReviewCard({ user, checkbox }: { user: ManagedUser; checkbox: Re
   }
 
   return (
-    <Card role="article">
+    <Card role="article" fillsCell>
       <Row gap={0}>
         <MemberHeadline
           member={user}
@@ -56,6 +59,7 @@ export function ReviewCard({ user, checkbox }: { user: ManagedUser; checkbox: Re
         {checkbox}
       </Row>
       <LabeledValues
+        columnCount={2}
         entries={
           isChangeRequest
             ? {
@@ -71,17 +75,19 @@ export function ReviewCard({ user, checkbox }: { user: ManagedUser; checkbox: Re
         }
       />
       <RecordMatchSummary user={user} />
-      <ButtonRow
-        buttons={[
-          user.status !== 'rejected' && {
-            label: 'Rechazar',
-            variant: 'outline',
-            requiresNetwork: true,
-            onPress: () => setIsRejecting(true),
-          },
-          { label: 'Aprobar', requiresNetwork: true, onPress: sendApproval },
-        ]}
-      />
+      <View style={styles.actions}>
+        <ButtonRow
+          buttons={[
+            user.status !== 'rejected' && {
+              label: 'Rechazar',
+              variant: 'outline',
+              requiresNetwork: true,
+              onPress: () => setIsRejecting(true),
+            },
+            { label: 'Aprobar', requiresNetwork: true, onPress: sendApproval },
+          ]}
+        />
+      </View>
       {isRejecting && (
         <ReasonDialog
           title="Rechazar solicitud"

@@ -69,7 +69,7 @@ export function CredentialCard({ credential }: { credential: StoredCredential })
           {name}
         </Text>
         <Text color="secondaryText" align="center">
-          {joinDetails(formatGradYear(credential), `N.º ${memberNumber}`)}
+          {joinDetails(formatGradYear(credential), `N.º\u00a0${memberNumber}`)}
         </Text>
       </Column>
       <Row justify="center">

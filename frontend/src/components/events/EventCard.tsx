@@ -24,6 +24,7 @@ export function EventCard({ event }: { event: SchoolEvent }) {
     <Card onPress={() => navigation.navigate('Event', { id: event.id })}>
       <EventSummary event={event} />
       <LabeledValues
+        columnCount={2}
         entries={{
           Fecha: formatDate(event.startsAt, 'EEE d MMM yyyy'),
           Hora: formatScheduledTime(event.startsAt, timeZone),

@@ -1,3 +1,4 @@
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useNavigation } from '@react-navigation/native';
 import { eventEndpoints, type SchoolEvent } from '@reencuentro/contracts/events';
 
@@ -69,9 +70,7 @@ export function EventDetails({ event }: { event: SchoolEvent }) {
           <Text selectable>{description}</Text>
         </Card>
       )}
-      <Text variant="heading" role="heading" aria-level={2}>
-        {isOpen ? 'Quiénes van' : 'Quiénes confirmaron'}
-      </Text>
+      <SectionTitle title={isOpen ? 'Quiénes van' : 'Quiénes confirmaron'} />
     </Column>
   );
 }

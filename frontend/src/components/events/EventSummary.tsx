@@ -11,7 +11,7 @@ import { formatCount } from '@/utils/text';
 
 const useStyles = createStyles((colors) => ({
   cover: {
-    aspectRatio: 2,
+    aspectRatio: metrics.coverAspectRatio,
     borderRadius: metrics.cardRadius,
     backgroundColor: colors.chipBackground,
   },

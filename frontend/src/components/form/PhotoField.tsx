@@ -30,7 +30,13 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   avatar: { alignSelf: 'center', width: 112, height: 112, borderRadius: 56 },
-  cover: { height: 170, borderRadius: metrics.cardRadius },
+  cover: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: metrics.columnWidth,
+    aspectRatio: metrics.coverAspectRatio,
+    borderRadius: metrics.cardRadius,
+  },
 }));
 
 /** Picks and uploads one photo; the field's value is its media key, or null. */

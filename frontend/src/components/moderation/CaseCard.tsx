@@ -1,6 +1,5 @@
 import type { ModerationCase } from '@reencuentro/contracts/moderation';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ReasonDialog } from '@/components/admin-users/ReasonDialog';
 import { MemberHeadline } from '@/components/members/MemberHeadline';
@@ -18,8 +17,6 @@ import { formatCount, formatGradYear, joinDetails } from '@/utils/text';
 import { CaseMedia } from './CaseMedia';
 import { CaseReports } from './CaseReports';
 import { targetLabels } from './target-labels';
-
-const styles = StyleSheet.create({ menu: { marginRight: -12, marginVertical: -8 } });
 
 function listDecisions(
   { id: targetId, targetType, status }: ModerationCase,
@@ -68,7 +65,7 @@ export function CaseCard({ moderationCase }: { moderationCase: ModerationCase })
         </Row>
         <OverflowMenu
           label="Opciones del reporte"
-          style={styles.menu}
+          isInCard
           items={[
             status !== 'hidden' &&
               !isAuthorSuspended && {

@@ -50,9 +50,10 @@ export function OpportunitySummary({
         </Row>
       )}
       <LabeledValues
+        columnCount={3}
         entries={{
-          [isExpired ? 'Venció el' : 'Vigente hasta el']: formatDate(expiresAt),
           Ciudad: city,
+          [isExpired ? 'Venció el' : 'Vigente hasta el']: formatDate(expiresAt),
         }}
       />
     </>

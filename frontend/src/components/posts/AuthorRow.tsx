@@ -1,5 +1,4 @@
 import type { Post } from '@reencuentro/contracts/posts';
-import { StyleSheet } from 'react-native';
 
 import { MemberHeadline } from '@/components/members/MemberHeadline';
 import { type MenuItem, OverflowMenu } from '@/components/ui/OverflowMenu';
@@ -13,8 +12,6 @@ interface AuthorRowProps {
   menuLabel: string;
   menuItems: (MenuItem | false)[];
 }
-
-const styles = StyleSheet.create({ menu: { marginRight: -12 } });
 
 /** The top line of a post or a comment. */
 export function AuthorRow({
@@ -30,7 +27,7 @@ export function AuthorRow({
         avatarSize={avatarSize}
         details={[joinDetails(formatGradYear(author), formatRelativeTime(createdAt))]}
       />
-      <OverflowMenu label={menuLabel} items={menuItems} style={styles.menu} />
+      <OverflowMenu label={menuLabel} items={menuItems} isInCard />
     </Row>
   );
 }

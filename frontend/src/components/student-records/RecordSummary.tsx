@@ -9,12 +9,13 @@ export function RecordSummary({ record }: { record: RecordValues }) {
     <Column>
       <Text weight="medium">{record.fullName}</Text>
       <Text variant="caption" color="secondaryText">
-        {joinDetails(
-          formatGradYear(record),
-          record.studentId && `N.º ${record.studentId}`,
-          record.email,
-        )}
+        {joinDetails(formatGradYear(record), record.studentId && `N.º\u00a0${record.studentId}`)}
       </Text>
+      {record.email !== null && (
+        <Text variant="caption" color="secondaryText">
+          {record.email}
+        </Text>
+      )}
     </Column>
   );
 }

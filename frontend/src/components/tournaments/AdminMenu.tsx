@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { useIsAdmin } from '@/store/session';
 import { showToast } from '@/utils/toast';
@@ -11,8 +9,6 @@ interface AdminMenuProps {
   onEdit: () => void;
   onDelete: () => Promise<void>;
 }
-
-const styles = StyleSheet.create({ inCard: { marginVertical: -12, marginRight: -10 } });
 
 /** Edits or deletes a tournament, a team or a match; members see nothing. */
 export function AdminMenu({ noun, deletionWarning, onEdit, onDelete }: AdminMenuProps) {
@@ -26,7 +22,7 @@ export function AdminMenu({ noun, deletionWarning, onEdit, onDelete }: AdminMenu
   return (
     <OverflowMenu
       label={`Opciones del ${noun}`}
-      style={noun !== 'torneo' && styles.inCard}
+      isInCard={noun !== 'torneo'}
       items={[
         { icon: 'pencil', label: `Editar ${noun}`, onPress: onEdit },
         {

@@ -21,6 +21,7 @@ export function TournamentCard({ tournament }: { tournament: Tournament }) {
         <Icon name="chevron-right" size={16} color="secondaryText" />
       </Row>
       <LabeledValues
+        columnCount={3}
         entries={{
           Deporte: sport,
           Temporada: season,

@@ -20,9 +20,12 @@ const useStyles = createStyles((colors) => ({
   },
 }));
 
+const NAME_PARTICLE_PATTERN = /^(de|del|la|las|los|y)$/i;
+
 function getInitials(fullName: string): string {
   return fullName
     .split(' ')
+    .filter((word, index) => index === 0 || !NAME_PARTICLE_PATTERN.test(word))
     .slice(0, 2)
     .map((word) => Array.from(word)[0])
     .join('')

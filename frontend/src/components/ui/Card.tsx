@@ -14,6 +14,8 @@ interface CardProps extends Pick<
   gap?: number;
   /** Continues the bar of a `Screen` with `hasSolidBar`, as its first card. */
   isJoined?: boolean;
+  /** As tall as the tallest card of its row, in a `PagedList` with several columns. */
+  fillsCell?: boolean;
   /** Makes the whole card one control; it must then contain no other. */
   onPress?: () => void;
 }
@@ -25,6 +27,7 @@ const useStyles = createStyles((colors) => ({
     padding: metrics.cardPadding,
     boxShadow: metrics.shadow,
   },
+  filling: { flexGrow: 1 },
   joined: {
     marginTop: -metrics.contentTopPadding,
     marginHorizontal: -metrics.screenMargin,
@@ -33,9 +36,24 @@ const useStyles = createStyles((colors) => ({
   },
 }));
 
-export function Card({ title, gap = 12, isJoined, onPress, style, children, ...props }: CardProps) {
+export function Card({
+  title,
+  gap = 12,
+  isJoined,
+  fillsCell,
+  onPress,
+  style,
+  children,
+  ...props
+}: CardProps) {
   const styles = useStyles();
-  const cardStyle = [styles.card, isJoined && styles.joined, { gap }, style];
+  const cardStyle = [
+    styles.card,
+    isJoined && styles.joined,
+    fillsCell && styles.filling,
+    { gap },
+    style,
+  ];
   const content = (
     <>
       {title !== undefined && (

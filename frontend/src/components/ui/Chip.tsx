@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: 16,
   },
+  raised: { boxShadow: metrics.shadow },
   label: { flexShrink: 1 },
   // The negative margin keeps the visible chips close together while each target is 44 high.
   target: {
@@ -58,7 +59,14 @@ export function Chip({
   const { colors } = useTheme();
   const { background, text } = tones[tone];
   const chip = (
-    <Row gap={6} style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <Row
+      gap={6}
+      style={[
+        styles.chip,
+        tone === 'raised' && styles.raised,
+        { backgroundColor: colors[background] },
+      ]}
+    >
       {icon && <Icon name={icon} size={14} color={text} />}
       <Text variant="caption" weight="medium" color={text} style={styles.label}>
         {label}

@@ -1,3 +1,4 @@
+import { metrics } from '@/constants/theme';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
@@ -24,7 +25,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: 34,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.surface,
+    boxShadow: metrics.shadow,
   },
 }));
 

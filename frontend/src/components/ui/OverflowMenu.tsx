@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 
@@ -20,11 +20,14 @@ export interface MenuItem extends Pick<
 interface OverflowMenuProps {
   label: string;
   items: (MenuItem | false)[];
-  style?: StyleProp<ViewStyle>;
+  /** Extends the touch target into a card's padding, so that the icon aligns with the content. */
+  isInCard?: boolean;
 }
 
+const styles = StyleSheet.create({ inCard: { marginRight: -12, marginVertical: -8 } });
+
 /** The "…" button of an item and its sheet of actions; renders nothing without items. */
-export function OverflowMenu({ label, items, style }: OverflowMenuProps) {
+export function OverflowMenu({ label, items, isInCard }: OverflowMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [selectItem, isRunning] = useAction(async ({ confirmation, onPress }: MenuItem) => {
     setIsOpen(false);
@@ -42,7 +45,7 @@ export function OverflowMenu({ label, items, style }: OverflowMenuProps) {
         color={isRunning ? 'secondaryText' : 'text'}
         // Not disabled while an item runs, so that the closing sheet can return the focus to it.
         onPress={() => setIsOpen(!isRunning)}
-        style={style}
+        style={isInCard && styles.inCard}
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>

@@ -74,6 +74,7 @@ function getCellPadding(index: number, columnCount: number, gap: number) {
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: metrics.contentTopPadding, paddingBottom: 14 },
+  gridCell: { flexGrow: 1 },
   emptyHeader: { paddingBottom: 0 },
 });
 
@@ -131,7 +132,7 @@ export function PagedList<Item extends Entity>({
       numColumns={columnCount}
       keyExtractor={(id) => id}
       renderItem={({ item: id, index }) => (
-        <View style={getCellPadding(index, columnCount, gap)}>
+        <View style={[columnCount > 1 && styles.gridCell, getCellPadding(index, columnCount, gap)]}>
           {/* The key keeps one item's state, such as an open menu, out of a recycled cell. */}
           <MemoizedEntityCell
             key={id}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '@/api/error-messages';
 import { hasErrorCode } from '@/api/request-error';
 import type { Query } from '@/hooks/useQuery';
 import { useGoBack } from '@/navigation/useGoBack';
@@ -17,7 +16,7 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, or its loading, not-found, offline or error state. */
 export function QueryView<Data>({
   query: { data, error, refetch },
-  notFoundTitle,
+  notFoundTitle = 'Este contenido ya no está disponible',
   children,
 }: QueryViewProps<Data>) {
   const goBack = useGoBack();
@@ -27,7 +26,7 @@ export function QueryView<Data>({
   return (
     <EmptyState
       icon="circle-slash"
-      title={notFoundTitle ?? getErrorMessage(error)}
+      title={notFoundTitle}
       action={{ label: 'Regresar', variant: 'outline', onPress: goBack }}
     />
   );

@@ -28,6 +28,7 @@ const useStyles = createStyles((colors) => ({
   },
   tallSheet: { height: 620 },
   header: { paddingLeft: 20, paddingRight: 8, paddingTop: 12 },
+  title: { paddingTop: 9, paddingBottom: 4 },
   content: { paddingHorizontal: 20, paddingVertical: 6, gap: 12 },
 }));
 
@@ -53,8 +54,8 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
           { paddingBottom: insets.bottom + 10, transform: [{ translateY }] },
         ]}
       >
-        <Row style={styles.header}>
-          <Column isFlexible>
+        <Row align="flex-start" style={styles.header}>
+          <Column isFlexible style={styles.title}>
             <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
               {title}
             </Text>

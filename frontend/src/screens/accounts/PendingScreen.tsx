@@ -53,12 +53,14 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
         {user.isEmailConfirmed && <Chip tone="positive" icon="check" label="Correo confirmado" />}
       </Row>
       {isRejected && <LabeledValues entries={{ Motivo: user.rejectReason }} />}
-      <LabeledValues entries={{ Nombre: user.fullName, Promoción: user.gradYear?.toString() }} />
       <LabeledValues
+        columnCount={2}
         entries={{
+          Nombre: user.fullName,
           Correo: user.email,
-          Ciudad: formatLocation(user),
+          Promoción: user.gradYear?.toString(),
           'N.º de alumno': user.studentId,
+          Ciudad: formatLocation(user),
         }}
       />
       {!user.isEmailConfirmed && <EmailConfirmation email={user.email} />}

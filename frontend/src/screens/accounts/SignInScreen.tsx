@@ -45,7 +45,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <SubmitButton form={form} label="Iniciar sesión" />
       </Column>
       <Row gap={3} justify="center" canWrap>
-        <Text color="secondaryText">¿Aún no tienes cuenta?</Text>
+        <Text color="secondaryText" align="center">
+          ¿Aún no tienes cuenta?
+        </Text>
         <Button label="Regístrate" variant="link" onPress={() => navigation.replace('Register')} />
       </Row>
     </AccessLayout>

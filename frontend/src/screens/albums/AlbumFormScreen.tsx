@@ -45,7 +45,7 @@ function AlbumForm({ album }: { album?: Album }) {
           Después agregarás las fotos. La comunidad verá el álbum cuando lo publiques.
         </Text>
       )}
-      <SubmitButton form={form} label={album ? 'Guardar cambios' : 'Continuar'} />
+      <SubmitButton form={form} label={album ? 'Guardar' : 'Continuar'} />
     </Card>
   );
 }

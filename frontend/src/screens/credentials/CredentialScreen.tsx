@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { linkPaths, serverPaths } from '@reencuentro/contracts/links';
 
 import { CredentialCard } from '@/components/credentials/CredentialCard';
@@ -11,6 +12,8 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { openPath } from '@/navigation/open-path';
 import { credentialQueryKey, fetchCredential, type StoredCredential } from '@/store/credentials';
 import { useSchool } from '@/store/settings';
+
+const styles = StyleSheet.create({ benefitsCard: { paddingVertical: 6 } });
 
 export function CredentialScreen() {
   const host = useSchool().publicUrl.replace(/^https?:\/\//, '');
@@ -29,7 +32,7 @@ export function CredentialScreen() {
           {(credential) => (
             <>
               <CredentialCard credential={credential} />
-              <Card>
+              <Card style={styles.benefitsCard}>
                 <MenuRow
                   icon="gift"
                   label="Ver beneficios"

@@ -71,7 +71,7 @@ function EventForm({ event }: { event?: SchoolEvent }) {
           ? 'Si cambias el texto, el horario o el lugar, avisaremos a quienes piensan ir.'
           : 'Toda la comunidad recibirá una notificación.'}
       </Text>
-      <SubmitButton form={form} label={event ? 'Guardar cambios' : 'Publicar evento'} />
+      <SubmitButton form={form} label={event ? 'Guardar' : 'Publicar evento'} />
     </>
   );
 }

@@ -44,7 +44,14 @@ export function EventsScreen() {
       <PagedList
         list={events}
         renderItem={renderEvent}
-        emptyState={emptyStates[period]}
+        emptyState={{
+          ...emptyStates[period],
+          action: period === 'upcoming' && {
+            label: 'Ver eventos pasados',
+            variant: 'outline',
+            onPress: () => setPeriod('past'),
+          },
+        }}
         header={
           <>
             <TabHeader title="Eventos" />

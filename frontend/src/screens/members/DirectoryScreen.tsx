@@ -1,3 +1,4 @@
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useNavigation } from '@react-navigation/native';
 import { type DirectoryFilters, memberEndpoints } from '@reencuentro/contracts/members';
 import { useState } from 'react';
@@ -12,12 +13,14 @@ import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedList } from '@/hooks/usePagedList';
 import { memberEntity } from '@/store/members';
 
-const styles = StyleSheet.create({ listHeading: { marginVertical: -8 } });
+const styles = StyleSheet.create({
+  listHeading: { marginVertical: -8 },
+  listToggle: { marginLeft: 'auto' },
+});
 
 export function DirectoryScreen() {
   const navigation = useNavigation();
@@ -68,14 +71,13 @@ export function DirectoryScreen() {
             </Row>
             {canSuggest && (
               <Row canWrap justify="space-between" style={styles.listHeading}>
-                <Text role="heading" aria-level={2} variant="subtitle" weight="semibold">
-                  {isSuggesting ? 'Quizás conozcas' : 'Todos los exalumnos'}
-                </Text>
+                <SectionTitle title={isSuggesting ? 'Quizás conozcas' : 'Todos los exalumnos'} />
                 <Button
                   label={isSuggesting ? 'Ver todos' : 'Ver sugerencias'}
                   variant="link"
                   size="small"
                   onPress={() => setPrefersSuggestions(!isSuggesting)}
+                  style={styles.listToggle}
                 />
               </Row>
             )}

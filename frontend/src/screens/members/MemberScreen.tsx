@@ -55,7 +55,7 @@ function AboutCard({ profile: { bio, career, jobTitle, company } }: { profile: P
   return (
     <Card title="Sobre mí">
       {bio !== null && <Text selectable>{bio}</Text>}
-      {hasEntries && <LabeledValues entries={entries} />}
+      {hasEntries && <LabeledValues entries={entries} columnCount={2} />}
     </Card>
   );
 }

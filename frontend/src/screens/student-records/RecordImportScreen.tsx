@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROW_COUNT,
@@ -24,6 +26,8 @@ import { formatDate } from '@/utils/dates';
 import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });
+
 async function confirmUndo({ id }: RecordImport) {
   const isConfirmed = await requestConfirmation({
     title: '¿Deshacer esta importación?',
@@ -40,8 +44,8 @@ function renderImport(recordImport: RecordImport) {
   const { fileName, addedCount, updatedCount, createdAt } = recordImport;
   return (
     <Card role="article">
-      <Row>
-        <Column isFlexible>
+      <Row canWrap justify="flex-end">
+        <Column style={styles.summary}>
           <Text weight="semibold">{fileName ?? 'Archivo sin nombre'}</Text>
           <Text variant="caption" color="secondaryText">
             {joinDetails(
@@ -95,9 +99,7 @@ export function RecordImportScreen() {
                 />
               </Row>
             </Card>
-            <Text variant="heading" role="heading" aria-level={2}>
-              Archivos importados
-            </Text>
+            <SectionTitle title="Archivos importados" marginTop={8} />
           </>
         }
         emptyState={{

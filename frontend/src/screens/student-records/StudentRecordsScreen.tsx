@@ -16,13 +16,14 @@ import { deleteRecord, studentRecordEntity } from '@/store/student-records';
 
 function renderRecord(record: StudentRecord) {
   return (
-    <Card role="article">
+    <Card role="article" fillsCell>
       <Row>
         <Column isFlexible>
           <RecordSummary record={record} />
         </Column>
         <OverflowMenu
           label={`Opciones de ${record.fullName}`}
+          isInCard
           items={[
             {
               icon: 'trash',
