@@ -18,7 +18,8 @@ import { createStorageState } from './support/sessions';
 import { deleteContent, lengthenNames } from './support/stress-data';
 import { scaleText } from './support/text-scale';
 
-const SETTLE_DELAY_MS = 300;
+// Lists mount their items in batches, and images fade in.
+const SETTLE_DELAY_MS = 700;
 
 const { values: options, positionals: paths } = parseArgs({
   allowPositionals: true,

@@ -35,6 +35,11 @@ export async function deleteContent({ database }: TestServer): Promise<void> {
     'teams',
     'connections',
     'notifications',
+    'blocks',
+    'moderationCases',
+    'studentRecords',
+    'recordImports',
+    'auditEntries',
   ] as const;
   for (const table of tables) await database.deleteFrom(table).execute();
 }
