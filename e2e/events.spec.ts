@@ -63,7 +63,7 @@ test('a time entered before a clock change stays the same through later saves', 
   for (const editorPage of [page, madridPage]) {
     await selectMenuItem(editorPage, 'Editar evento');
     await expect(getField(editorPage, 'Comienza: hora')).toHaveValue('19:00');
-    await getButton(editorPage, 'Guardar cambios').click();
+    await getButton(editorPage, 'Guardar').click();
     await expect(getText(editorPage, '300 lugares libres')).toBeVisible();
     expect(await admin.listAll('/events')).toMatchObject([
       { startsAt: '2027-04-10T23:00:00.000Z', cover: { width: 320 } },
