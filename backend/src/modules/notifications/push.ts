@@ -35,7 +35,7 @@ function selectDevices(database: Database, notificationId: string) {
           .onRef('muted.userId', '=', 'users.id')
           .onRef('muted.category', '=', 'notifications.category'),
       )
-      .select('pushTokens.sessionId')
+      .select(['pushTokens.sessionId', 'token', 'platform'])
       .where('notifications.id', '=', notificationId)
       .where(isNotificationVisible(sql.ref('users.id')))
       // Not a join: a new notification has no statistics, and each batch would walk all its recipients.
@@ -60,8 +60,7 @@ export const sendPushBatchJob: Job<{ notificationId: string; sessionIds: string[
       .where('id', '=', notificationId)
       .executeTakeFirst();
     const devices = await selectDevices(database, notificationId)
-      .select(['token', 'platform'])
-      .where('sessions.id', 'in', sessionIds)
+      .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
       .execute();
     if (!pushSender || !content || devices.length === 0) return;
 
@@ -91,12 +90,13 @@ export const startPushJob: Job<{ notificationId: string }> = {
   name: 'start_push',
   run: (context, { notificationId }) =>
     runInTransaction(context, async (context) => {
-      const recipientIds = context.database
-        .selectFrom('notificationRecipients')
-        .select('userId')
-        .where('notificationId', '=', notificationId);
-      const devices = await selectDevices(context.database, notificationId)
-        .where('users.id', 'in', recipientIds)
+      // Each batch checks its recipients when it is sent.
+      const devices = await context.database
+        .selectFrom('notificationRecipients as recipient')
+        .innerJoin('sessions', 'sessions.userId', 'recipient.userId')
+        .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+        .select('sessionId')
+        .where('notificationId', '=', notificationId)
         .execute();
       for (let offset = 0; offset < devices.length; offset += MAX_TOKENS_PER_PUSH) {
         const sessionIds = devices
