@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { AppContext, Viewer } from '#context';
 
 import { ApiError } from './api-error';
-import { authorizeRequest } from './authentication';
+import { authorizeRequest, createSessionLoader, type SessionLoader } from './authentication';
 import { readIdempotencyKey } from './idempotency';
 import type { RateLimit } from './rate-limits';
 import type { Route } from './routes';
@@ -30,11 +30,20 @@ const ANONYMOUS_WRITE_LIMIT: RateLimit = {
 };
 
 /** Default deny: a route that declares no policy requires an approved member. */
-async function enforceAccessPolicy(context: AppContext, request: FastifyRequest): Promise<void> {
+async function enforceAccessPolicy(
+  context: AppContext,
+  sessionLoader: SessionLoader,
+  request: FastifyRequest,
+): Promise<void> {
   if (request.is404) return;
   const policy: AccessPolicy = request.routeOptions.config.endpoint?.access ?? 'member';
   if (policy !== 'public') {
-    request.viewer = await authorizeRequest(context, policy, request.headers.authorization);
+    request.viewer = await authorizeRequest(
+      context,
+      sessionLoader,
+      policy,
+      request.headers.authorization,
+    );
   }
   if (request.method !== 'GET' && request.method !== 'HEAD') await limitWrites(context, request);
 }
@@ -97,10 +106,11 @@ export function registerApi(api: FastifyInstance, context: AppContext, routes: R
     let compiledSchema: z.ZodType | undefined;
     return (data) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
   });
+  const sessionLoader = createSessionLoader(context.database);
   api.decorateRequest('viewer', null);
   api.addHook('onRequest', (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    return enforceAccessPolicy(context, request);
+    return enforceAccessPolicy(context, sessionLoader, request);
   });
   api.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `no ${request.method} route has this path`);
