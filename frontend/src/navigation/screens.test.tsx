@@ -23,6 +23,13 @@ function getStackNavigation() {
   return screen.UNSAFE_root.findAll(({ props }) => props.navigation?.push)[0].props.navigation;
 }
 
+/** React Native rejects these on a device, but not in Jest. */
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (node.type === 'Text' || node.type === 'TextInput') return [];
+  return (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
 beforeEach(() => jest.spyOn(console, 'error').mockClear());
 afterEach(() => {
   // A real timer, such as the credential's countdown, may fire between two act() scopes.
@@ -50,6 +57,7 @@ test.each(screenSamples)('$path renders for the $audience', async (sample) => {
 
   expect(findFocusedRoute(getStackNavigation().getState()).name).toBe(findFocusedRoute(state).name);
   expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+  expect([screen.toJSON()].flat().flatMap(listStringsOutsideText)).toEqual([]);
   expect(screen.queryByLabelText('Cargando')).not.toBeOnTheScreen();
   expect(screen.queryByText(/Algo salió mal|No pudimos|Sin conexión/)).not.toBeOnTheScreen();
 });

@@ -8,9 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { useTheme } from '@/contexts/theme';
-import { formatDate } from '@/utils/dates';
 
-import type { DateTimeInputProps } from './date-time-input-props';
+import { type DateTimeInputProps, getPickerValueProps } from './date-time-input-props';
 import { PickerButton } from './PickerButton';
 
 const valuePatterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -43,10 +42,7 @@ export function DateTimeInput({ mode, label, value, onChange, isInvalid }: DateT
     <>
       <PickerButton
         label={label}
-        valueText={
-          (value && mode === 'date' ? formatDate(value, 'd MMM yyyy') : value) || undefined
-        }
-        icon={mode === 'date' ? 'calendar' : 'clock'}
+        {...getPickerValueProps(mode, value)}
         isInvalid={isInvalid}
         onPress={openPicker}
       />

@@ -31,6 +31,8 @@ export function MediaImage({
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
+      // A phone would otherwise shrink the bitmap to the view, which blurs a zoomed photo.
+      allowDownscaling={size !== 'full'}
       recyclingKey={key}
       accessibilityLabel={label}
       draggable={false}

@@ -3,6 +3,7 @@ import type { Post } from '@reencuentro/contracts/posts';
 import { useId, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { RequestError } from '@/api/request-error';
 import { MediaImage } from '@/components/media/MediaImage';
 import type { VideoPlayer } from '@/components/media/VideoPlayer';
 import { Icon } from '@/components/ui/Icon';
@@ -70,10 +71,11 @@ export function PostVideo({
     usePlaybackStore.setState({ playerId, postId: id, isPaused: false });
   });
 
-  const [handlePlaybackError] = useAction(async () => {
+  const [handlePlaybackError] = useAction(async (isFormatError: boolean) => {
     setPlayback(undefined);
     // Rejects, with the right message, if the network or a deletion is the cause instead of the codec.
     await refreshPost(id);
+    if (!isFormatError) throw new RequestError('internal_error');
     setIsUnsupported(true);
   });
 

@@ -19,16 +19,19 @@ export const opportunityRoutes: RouteTable = {
   Opportunities: {
     path: linkPaths.opportunities,
     title: 'Oportunidades',
+    tab: 'More',
     component: createLazyScreen(async () => (await importScreens()).OpportunitiesScreen),
   },
   OwnOpportunities: {
     path: '/opportunities/mine',
     title: 'Mis publicaciones',
+    tab: 'More',
     component: createLazyScreen(async () => (await importScreens()).OwnOpportunitiesScreen),
   },
   Opportunity: {
     path: linkPaths.opportunity,
     title: 'Oportunidad',
+    tab: 'More',
     component: createLazyScreen(async () => (await importScreens()).OpportunityScreen),
   },
   OpportunityForm: {

@@ -17,7 +17,7 @@ import { TextInput } from '@/components/ui/TextInput';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/navigation/types';
 import { getDraftErrors, publishDraft } from '@/store/draft-publishing';
-import { prepareAttachments, removeAttachment } from '@/store/draft-uploads';
+import { prepareAttachments } from '@/store/draft-uploads';
 import { createDraftKey, discardDraft, updateDraft, useDraft } from '@/store/drafts';
 import { useCurrentUser } from '@/store/session';
 import {
@@ -74,7 +74,6 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
       !(await requestConfirmation({ title: '¿Descartar el borrador?', confirmLabel: 'Descartar' }))
     )
       return;
-    for (const { id } of draft.attachments) removeAttachment(draftKey, id);
     discardDraft(draftKey);
     navigation.goBack();
   }
