@@ -11,7 +11,7 @@ import { createSampleData } from '@reencuentro/dev/testing/sample-data';
 import { type Audience, screenSamples } from '@reencuentro/dev/testing/screen-samples';
 import { createTestServer } from '@reencuentro/dev/testing/test-server';
 
-import { findChromium, phoneContextOptions } from './support/chromium';
+import { getLaunchOptions, phoneContextOptions } from './support/chromium';
 import { WEB_DIRECTORY } from './support/fixtures';
 import { waitForScreen } from './support/screen-checks';
 import { createStorageState } from './support/sessions';
@@ -41,7 +41,7 @@ const targets =
 const colorScheme = options.dark ? 'dark' : 'light';
 
 const server = await createTestServer({ webDirectory: WEB_DIRECTORY });
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 try {
   const { sessions, params } = await createSampleData(server);
   if (options['long-names']) await lengthenNames(server);

@@ -15,7 +15,7 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export function findChromium(): string {
+function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
