@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
+import { SURNAMES } from '@reencuentro/dev/seed/people';
 import {
   createAdministrator,
   createApplicant,
   createApprovedMember,
 } from '@reencuentro/dev/testing/accounts';
-import { SURNAMES } from '@reencuentro/dev/seed/people';
 import { createWorkbook } from '@reencuentro/dev/testing/student-records';
 
 import {

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { accountErrorStatuses } from './accounts';
+import { albumErrorStatuses } from './albums';
 import { commonErrorStatuses } from './common';
 import { connectionErrorStatuses } from './connections';
+import { eventErrorStatuses } from './events';
 import { mediaErrorStatuses } from './media';
 import { memberErrorStatuses } from './members';
-import { eventErrorStatuses } from './events';
-import { albumErrorStatuses } from './albums';
+import { moderationErrorStatuses } from './moderation';
 import { opportunityErrorStatuses } from './opportunities';
-import { tournamentErrorStatuses } from './tournaments';
 import { postErrorStatuses } from './posts';
 import { studentRecordErrorStatuses } from './student-records';
-import { moderationErrorStatuses } from './moderation';
+import { tournamentErrorStatuses } from './tournaments';
 import { userStatusSchema } from './users';
 
 /** The HTTP status of every error code. */

@@ -1,8 +1,7 @@
+import type { PushPermission, PushService } from '@/services/types';
 import { linkPaths } from '@reencuentro/contracts/links';
 import type { PushContent, PushToken } from '@reencuentro/contracts/notifications';
 import Toast from 'react-native-toast-message';
-
-import type { PushPermission, PushService } from '@/services/types';
 
 type Handler = (content: PushContent) => void;
 

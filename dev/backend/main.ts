@@ -10,11 +10,11 @@ import { createDependencies } from '@reencuentro/backend/dependencies';
 import { createServer } from '@reencuentro/backend/server';
 import { handleShutdownSignals, runCommand, StartupError } from '@reencuentro/backend/startup';
 
+import { createDatabaseIfAbsent, getDevDatabaseUrl } from './databases';
+import { schoolSettings } from './settings';
 import { InMemoryMailer } from '../fakes/in-memory-mailer';
 import { seedDatabase } from '../seed/index';
 import { TEST_PASSWORD, testLogins } from '../seed/logins';
-import { createDatabaseIfAbsent, getDevDatabaseUrl } from './databases';
-import { schoolSettings } from './settings';
 
 // LAN_HOST is this computer's address on the local network; it lets a phone reach both servers.
 const { PORT = '3000', APP_PORT = '8081', LAN_HOST, LOG_LEVEL = 'warn' } = process.env;

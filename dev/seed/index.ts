@@ -1,15 +1,15 @@
 import { fakerES as faker } from '@faker-js/faker';
 import { type AppContext, runInTransaction } from '@reencuentro/backend/context';
 
-import { discardTransactionJobs } from '../backend/jobs';
 import { seedAccounts } from './accounts';
-import { seedEvents } from './events';
 import { seedAlbums } from './albums';
-import { seedOpportunities } from './opportunities';
-import { seedTournaments } from './tournaments';
-import { seedStudentRecords } from './student-records';
+import { seedEvents } from './events';
 import { seedModeration } from './moderation';
+import { seedOpportunities } from './opportunities';
 import { seedPosts } from './posts';
+import { seedStudentRecords } from './student-records';
+import { seedTournaments } from './tournaments';
+import { discardTransactionJobs } from '../backend/jobs';
 
 /** Fills a database that has no accounts with a fictional school, in one transaction. */
 export async function seedDatabase(context: AppContext): Promise<void> {

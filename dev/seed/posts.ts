@@ -5,10 +5,10 @@ import { setPostLiked } from '@reencuentro/backend/modules/posts/likes';
 import { saveVote } from '@reencuentro/backend/modules/posts/polls';
 import { createPost } from '@reencuentro/backend/modules/posts/service';
 
-import { readAsset } from '../assets/index';
 import { impersonateUser, type SeedContext } from './context';
 import { seedIllustration, seedUpload } from './media';
 import { type SeedPost, TOURNAMENT_POSTS, WALL_POSTS } from './post-content';
+import { readAsset } from '../assets/index';
 
 async function uploadPostMedia(context: ViewerContext, { scenes = [], hasVideo }: SeedPost) {
   if (hasVideo) {

@@ -6,9 +6,9 @@ import { insertUser, type UserRow } from '@reencuentro/backend/modules/accounts/
 import { createSession } from '@reencuentro/backend/modules/accounts/sessions';
 import { approveApplicant } from '@reencuentro/backend/modules/admin-users/service';
 
-import { discardTransactionJobs } from '../backend/jobs';
 import { ApiClient } from './api-client';
 import type { TestServer } from './test-server';
+import { discardTransactionJobs } from '../backend/jobs';
 
 /** An account together with an API client that is signed in to it. */
 export type TestAccount = ApiClient & UserRow & { password: string; token: string };

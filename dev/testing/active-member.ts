@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-import { readAsset } from '../assets/index';
 import {
   connectMembers,
   createAdministrator,
@@ -13,6 +12,7 @@ import { moderateItem, reportItem } from './moderation';
 import { publishOpportunity } from './opportunities';
 import { type TestServer, waitForJobs } from './test-server';
 import { buildResult, createTestTournament } from './tournaments';
+import { readAsset } from '../assets/index';
 
 /** Appears in every text that the active member writes, and in no other. */
 export const ACTIVE_MEMBER_MARKER = 'zubizarreta';

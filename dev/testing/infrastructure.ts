@@ -3,10 +3,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createTemporaryDatabase, dropDatabase } from '../backend/databases';
-import { schoolSettings } from '../backend/settings';
 import { startPushGateway } from './push-gateway';
 import { startSmtpServer } from './smtp-server';
+import { createTemporaryDatabase, dropDatabase } from '../backend/databases';
+import { schoolSettings } from '../backend/settings';
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
 

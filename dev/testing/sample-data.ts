@@ -1,8 +1,8 @@
-import { seedDatabase } from '../seed/index';
-import { TEST_PASSWORD, testLogins } from '../seed/logins';
 import { ApiClient, type ApiResponse } from './api-client';
 import type { Audience } from './screen-samples';
 import type { TestServer } from './test-server';
+import { seedDatabase } from '../seed/index';
+import { TEST_PASSWORD, testLogins } from '../seed/logins';
 
 export interface SampleData {
   school: unknown;

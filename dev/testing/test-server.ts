@@ -7,10 +7,10 @@ import { createDependencies } from '@reencuentro/backend/dependencies';
 import { createServer, type ServerOptions } from '@reencuentro/backend/server';
 import { sql } from 'kysely';
 
-import { FakeClock } from '../fakes/fake-clock';
 import { ApiClient } from './api-client';
 import { createInfrastructure, type Infrastructure } from './infrastructure';
 import { waitUntil } from './wait-until';
+import { FakeClock } from '../fakes/fake-clock';
 
 export interface TestServer extends Infrastructure {
   url: string;

@@ -3,6 +3,9 @@ import { buildPath } from '@reencuentro/contracts/links';
 import { screenSamples } from '@reencuentro/dev/testing/screen-samples';
 import { act, screen } from '@testing-library/react-native';
 
+import { createLinkingOptions } from './linking';
+import { routeEntriesByAudience } from './RootNavigator';
+import { tabs } from './routes';
 import { pressButton } from '../../testing/render-app';
 import {
   openSamplePath,
@@ -10,9 +13,6 @@ import {
   sampleData,
   waitForRequests,
 } from '../../testing/render-sample';
-import { createLinkingOptions } from './linking';
-import { routeEntriesByAudience } from './RootNavigator';
-import { tabs } from './routes';
 
 function getSampleState({ audience, path }) {
   const { config } = createLinkingOptions(routeEntriesByAudience[audience]);

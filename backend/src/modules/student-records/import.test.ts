@@ -164,7 +164,9 @@ test('importing again adds no duplicates, completes records and can be undone', 
   expect(await admin.listAll('/admin/record-imports')).toHaveLength(1);
 });
 
-test('a file that lists one of two namesakes finds that record by its address', async ({ admin }) => {
+test('a file that lists one of two namesakes finds that record by its address', async ({
+  admin,
+}) => {
   const header = 'Nombre;Promoción;Correo;Matrícula\n';
   await importRecords(admin, `${header}Ana Soto;2005;a@example.com\nAna Soto;2005;b@example.com`);
   for (const studentId of ['7', ''])

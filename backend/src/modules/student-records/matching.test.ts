@@ -1,9 +1,9 @@
+import { GIVEN_NAMES, SURNAMES } from '@reencuentro/dev/seed/people';
 import {
   createAdministrator,
   createApplicant,
   createApprovedMember,
 } from '@reencuentro/dev/testing/accounts';
-import { GIVEN_NAMES, SURNAMES } from '@reencuentro/dev/seed/people';
 import { importRecords } from '@reencuentro/dev/testing/student-records';
 import { receiveEmailCode } from '@reencuentro/dev/testing/test-server';
 import { test } from '@reencuentro/dev/testing/vitest';

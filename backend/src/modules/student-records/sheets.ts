@@ -1,6 +1,6 @@
 // Reads an XLSX or CSV file as rows of text. Runs in the parser process.
-import { MAX_IMPORT_COLUMN_COUNT } from '@reencuentro/contracts/student-records';
 import { BYTES_PER_MEGABYTE } from '@reencuentro/contracts/media';
+import { MAX_IMPORT_COLUMN_COUNT } from '@reencuentro/contracts/student-records';
 import { analyse } from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';

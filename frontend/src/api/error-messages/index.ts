@@ -1,16 +1,16 @@
 import { RequestError, type RequestErrorCode } from '@/api/request-error';
 
 import { accountErrorMessages } from './accounts';
-import { connectionErrorMessages } from './connections';
-import { memberErrorMessages } from './members';
-import { eventErrorMessages } from './events';
 import { albumErrorMessages } from './albums';
-import { opportunityErrorMessages } from './opportunities';
-import { tournamentErrorMessages } from './tournaments';
-import { studentRecordErrorMessages } from './student-records';
-import { moderationErrorMessages } from './moderation';
+import { connectionErrorMessages } from './connections';
+import { eventErrorMessages } from './events';
 import { mediaErrorMessages } from './media';
+import { memberErrorMessages } from './members';
+import { moderationErrorMessages } from './moderation';
+import { opportunityErrorMessages } from './opportunities';
 import { postErrorMessages } from './posts';
+import { studentRecordErrorMessages } from './student-records';
+import { tournamentErrorMessages } from './tournaments';
 
 const SUSPENSION_MESSAGE = 'Tu cuenta está suspendida. Te enviamos el motivo por correo.';
 

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { adminUserEndpoints, type ManagedUser } from '@reencuentro/contracts/admin-users';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { callApi } from '@/api/client';
 import { MemberHeadline } from '@/components/members/MemberHeadline';

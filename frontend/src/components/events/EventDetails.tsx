@@ -1,4 +1,3 @@
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useNavigation } from '@react-navigation/native';
 import { eventEndpoints, type SchoolEvent } from '@reencuentro/contracts/events';
 
@@ -6,6 +5,7 @@ import { downloadFile } from '@/api/files';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LabeledValues } from '@/components/ui/LabeledValues';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { metrics } from '@/constants/theme';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PickerValue } from './PickerButton';
+
 import { fontFamilies } from '@/constants/fonts';
 import { metrics } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
 import { type DateTimeInputProps, getPickerValueProps } from './date-time-input-props';
+import { PickerValue } from './PickerButton';
 
 const styles = StyleSheet.create({ value: { pointerEvents: 'none' }, invisible: { opacity: 0 } });
 

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { countCodePoints } from '@reencuentro/contracts/text';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

@@ -1,4 +1,3 @@
-import { metrics } from '@/constants/theme';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useInputStyles } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
+import { metrics } from '@/constants/theme';
 
 interface PickerValueProps {
   valueText: string | undefined;

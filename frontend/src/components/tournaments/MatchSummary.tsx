@@ -1,6 +1,3 @@
-import { useScreenLayout } from '@/contexts/screen-layout';
-import { estimateMinNameWidth } from './team-name-width';
-import { textVariants } from '@/constants/fonts';
 import type { Match } from '@reencuentro/contracts/matches';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,7 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { textVariants } from '@/constants/fonts';
 import { metrics } from '@/constants/theme';
+import { useScreenLayout } from '@/contexts/screen-layout';
 import { createStyles } from '@/contexts/theme';
 import { useSchool } from '@/store/settings';
 import { formatDate } from '@/utils/dates';
@@ -16,6 +15,7 @@ import { joinDetails } from '@/utils/text';
 import { formatScheduledTime, isSameWallClock } from '@/utils/time-zones';
 
 import { matchStatusLabels } from './labels';
+import { estimateMinNameWidth } from './team-name-width';
 
 const SCORE_WIDTH = 84;
 

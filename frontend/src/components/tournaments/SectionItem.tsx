@@ -1,6 +1,6 @@
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { PropsWithChildren } from 'react';
 
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column } from '@/components/ui/Stack';
 import type { PagedListState } from '@/hooks/usePagedList';
 import { type Entity, useEntity } from '@/store/cache';

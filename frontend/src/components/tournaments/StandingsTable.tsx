@@ -1,13 +1,14 @@
-import { estimateMinNameWidth } from './team-name-width';
-import { textVariants } from '@/constants/fonts';
 import type { Standing } from '@reencuentro/contracts/tournaments';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text, type TextProps } from '@/components/ui/Text';
+import { textVariants } from '@/constants/fonts';
 import { metrics } from '@/constants/theme';
 import { useScreenLayout } from '@/contexts/screen-layout';
 import { createStyles } from '@/contexts/theme';
+
+import { estimateMinNameWidth } from './team-name-width';
 
 const columns = [
   { field: 'played', abbreviation: 'PJ', label: 'Partidos jugados' },

@@ -1,8 +1,8 @@
-import { metrics } from '@/constants/theme';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
 import { hasErrorCode } from '@/api/request-error';
+import { metrics } from '@/constants/theme';
 import { createStyles } from '@/contexts/theme';
 
 import { Button, type ButtonProps } from './Button';

@@ -1,4 +1,3 @@
-import { RowIcon } from './RowIcon';
 import { StyleSheet } from 'react-native';
 
 import { metrics } from '@/constants/theme';
@@ -7,6 +6,7 @@ import { formatNumber } from '@/utils/text';
 
 import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
+import { RowIcon } from './RowIcon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import type { ColorName } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
 import { useHasShortLines } from './useHasShortLines';
 
 const styles = StyleSheet.create({ icon: { width: 22, textAlign: 'center' } });

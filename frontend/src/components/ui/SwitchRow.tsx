@@ -1,10 +1,10 @@
-import { RowIcon } from './RowIcon';
 import { StyleSheet, Switch } from 'react-native';
 
 import { metrics } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
 import type { IconName } from './Icon';
+import { RowIcon } from './RowIcon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,4 +1,3 @@
-import { useHasShortLines } from './useHasShortLines';
 import { useId, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { createStyles } from '@/contexts/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useHasShortLines } from './useHasShortLines';
 
 type ToastContent = Pick<ToastShowParams, 'type' | 'text1'>;
 

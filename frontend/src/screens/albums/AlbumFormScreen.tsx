@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type Album, albumDetailsSchema, albumEndpoints } from '@reencuentro/contracts/albums';
 
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getYearOptions } from '@/constants/options';

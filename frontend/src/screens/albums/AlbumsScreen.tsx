@@ -1,4 +1,3 @@
-import { useHasShortLines } from '@/components/ui/useHasShortLines';
 import { type Album, albumEndpoints } from '@reencuentro/contracts/albums';
 import { useState } from 'react';
 
@@ -8,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Stack';
+import { useHasShortLines } from '@/components/ui/useHasShortLines';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { ScreenProps } from '@/navigation/types';
 import { albumEntity } from '@/store/albums';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { linkPaths, serverPaths } from '@reencuentro/contracts/links';
+import { StyleSheet } from 'react-native';
 
 import { CredentialCard } from '@/components/credentials/CredentialCard';
 import { Screen } from '@/components/layout/Screen';

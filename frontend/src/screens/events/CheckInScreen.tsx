@@ -1,7 +1,7 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
 import { checkInEndpoints, type GuestQuery } from '@reencuentro/contracts/check-ins';
 import { eventEndpoints, type SchoolEvent } from '@reencuentro/contracts/events';
 import { lazy, Suspense, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { downloadFile } from '@/api/files';
 import { CheckInCodeDialog } from '@/components/events/CheckInCodeDialog';

@@ -7,10 +7,10 @@ import {
 } from '@reencuentro/contracts/events';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { PhotoField } from '@/components/form/PhotoField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useApiForm } from '@/hooks/useApiForm';

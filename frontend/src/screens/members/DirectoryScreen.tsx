@@ -1,4 +1,3 @@
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useNavigation } from '@react-navigation/native';
 import { type DirectoryFilters, memberEndpoints } from '@reencuentro/contracts/members';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { renderMemberCard } from '@/components/members/MemberCard';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Row } from '@/components/ui/Stack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedList } from '@/hooks/usePagedList';

@@ -7,6 +7,7 @@ import {
 import { useController } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateTimeField';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { suggestExpiryDate } from '@/components/opportunities/expiry';
@@ -15,7 +16,6 @@ import {
   opportunityTypes,
   parseOpportunityType,
 } from '@/components/opportunities/opportunity-types';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useApiForm } from '@/hooks/useApiForm';

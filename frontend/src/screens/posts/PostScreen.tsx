@@ -12,8 +12,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useEntityQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/navigation/types';
-import { commentEntity, postEntity } from '@/store/posts';
 import { pauseVideo } from '@/store/playback';
+import { commentEntity, postEntity } from '@/store/posts';
 
 function pauseVideoAboveComments({ viewableItems }: { viewableItems: { index: number | null }[] }) {
   if (viewableItems[0]?.index) pauseVideo();

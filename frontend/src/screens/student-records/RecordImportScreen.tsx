@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROW_COUNT,
@@ -7,6 +5,7 @@ import {
   studentRecordEndpoints,
 } from '@reencuentro/contracts/student-records';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useColumnCount } from '@/components/admin-users/useColumnCount';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { PagedList } from '@/components/ui/PagedList';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { usePagedList } from '@/hooks/usePagedList';

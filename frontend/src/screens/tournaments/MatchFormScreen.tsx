@@ -8,10 +8,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { convertToOptions, matchStatusLabels, stageLabels } from '@/components/tournaments/labels';
 import { ResultFields } from '@/components/tournaments/ResultFields';
 import { useTeamOptions } from '@/components/tournaments/useStandings';

@@ -7,10 +7,10 @@ import {
 
 import { getErrorMessage } from '@/api/error-messages';
 import { RequestError } from '@/api/request-error';
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { formatGroup } from '@/components/tournaments/labels';
 import { GuestsField, MembersField } from '@/components/tournaments/RosterFields';
 import { Card } from '@/components/ui/Card';

@@ -6,11 +6,11 @@ import {
 } from '@reencuentro/contracts/tournaments';
 import { useWatch } from 'react-hook-form';
 
+import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import type { FieldProps } from '@/components/form/Field';
 import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EntityFormScreen } from '@/components/form/EntityFormScreen';
 import { convertToOptions, tournamentStatusLabels } from '@/components/tournaments/labels';
 import { useTeamOptions } from '@/components/tournaments/useStandings';
 import { Card } from '@/components/ui/Card';
