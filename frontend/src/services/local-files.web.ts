@@ -16,13 +16,20 @@ export function releaseFile({ uri }: LocalFile): void {
   URL.revokeObjectURL(uri);
 }
 
+// Not a Blob, which WebKit's IndexedDB refuses in private browsing.
+interface StoredFile {
+  contents: ArrayBuffer;
+  type: string;
+}
+
 export async function storeFile(id: string, file: LocalFile): Promise<void> {
-  await setEntry(id, await readBlob(file));
+  const blob = await readBlob(file);
+  await setEntry(id, { contents: await blob.arrayBuffer(), type: blob.type } satisfies StoredFile);
 }
 
 export async function getStoredFileUri(id: string): Promise<string | undefined> {
-  const blob = await getEntry<Blob>(id);
-  return blob && URL.createObjectURL(blob);
+  const file = await getEntry<StoredFile>(id);
+  return file && URL.createObjectURL(new Blob([file.contents], { type: file.type }));
 }
 
 export function deleteStoredFile(id: string): Promise<void> {
