@@ -16,6 +16,9 @@ jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-moc
 require('@notifee/react-native').default.getInitialNotification.mockResolvedValue(null);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
+// expo-crypto's own mock returns constants, which would repeat ids.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 // expo-notifications publishes no mock: this is a phone on which permission was never requested.
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),

@@ -2,11 +2,11 @@ import type { Endpoint, EndpointInput, EndpointOutput } from '@reencuentro/contr
 import type { ErrorBody } from '@reencuentro/contracts/errors';
 import { buildPath, serverPaths } from '@reencuentro/contracts/links';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
-import { randomUUID } from 'expo-crypto';
 
 import { getServices } from '@/services/registry';
 import { setIsOffline } from '@/store/connectivity';
 import { applySessionError, getSessionToken } from '@/store/session';
+import { createRandomId } from '@/utils/random-id';
 
 import { RequestError } from './request-error';
 
@@ -32,7 +32,7 @@ interface RequestOptions extends Pick<
 const unconfirmedCreateKeys = new Map<string, string>();
 
 function getIdempotencyKey(fingerprint: string): string {
-  const key = unconfirmedCreateKeys.get(fingerprint) ?? randomUUID();
+  const key = unconfirmedCreateKeys.get(fingerprint) ?? createRandomId();
   unconfirmedCreateKeys.set(fingerprint, key);
   return key;
 }

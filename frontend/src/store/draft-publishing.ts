@@ -1,9 +1,9 @@
 import { type NewPost, newPostSchema } from '@reencuentro/contracts/posts';
-import { randomUUID } from 'expo-crypto';
 
 import { getValidationMessage } from '@/api/error-messages/validation';
 import { hasErrorCode, RequestError } from '@/api/request-error';
 import { trimMentionText } from '@/utils/mentions';
+import { createRandomId } from '@/utils/random-id';
 
 import { prepareAttachments, useUploadStore } from './draft-uploads';
 import { discardDraft, type Draft, getDraft, updateDraft } from './drafts';
@@ -34,7 +34,7 @@ function getIdempotencyKey(draftKey: string, post: NewPost): string {
   const serializedPost = JSON.stringify(post);
   const { lastAttempt } = getDraft(draftKey);
   const idempotencyKey =
-    lastAttempt?.serializedPost === serializedPost ? lastAttempt.idempotencyKey : randomUUID();
+    lastAttempt?.serializedPost === serializedPost ? lastAttempt.idempotencyKey : createRandomId();
   updateDraft(draftKey, { lastAttempt: { serializedPost, idempotencyKey } });
   return idempotencyKey;
 }

@@ -5,7 +5,6 @@ import {
   mediaEndpoints,
   type MediaKind,
 } from '@reencuentro/contracts/media';
-import { randomUUID } from 'expo-crypto';
 import limitConcurrency from 'p-limit';
 import { create } from 'zustand';
 
@@ -14,6 +13,7 @@ import { RequestError } from '@/api/request-error';
 import { deleteStoredFile, getStoredFileUri, releaseFile, storeFile } from '@/services/local-files';
 import { getServices } from '@/services/registry';
 import type { LocalFile, PickedMedia } from '@/services/types';
+import { createRandomId } from '@/utils/random-id';
 
 import { type DraftAttachment, getDraft, updateDraft, useDraftStore } from './drafts';
 import { useSessionStore } from './session';
@@ -124,7 +124,7 @@ export async function addAttachment(
     throw new RequestError('video_too_large');
   const file = kind === 'photo' ? await resizePhoto(pickedFile) : pickedFile;
   // iOS opens a video only if its file name has a video extension.
-  const id = `${randomUUID()}.${kind === 'video' ? 'mp4' : 'jpg'}`;
+  const id = `${createRandomId()}.${kind === 'video' ? 'mp4' : 'jpg'}`;
   const attachment = { id, kind, mimeType: file.mimeType };
   await storeFile(attachment.id, file);
   [pickedFile, file].forEach(releaseFile);

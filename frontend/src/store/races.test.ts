@@ -17,7 +17,6 @@ import { clearSession } from './session';
 import { startSession } from './session-actions';
 import { useSettingsStore } from './settings';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.useFakeTimers();
 
