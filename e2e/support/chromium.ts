@@ -35,6 +35,8 @@ export function getLaunchOptions(...extraArguments: string[]) {
 export const phoneContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  // A sliding sheet can move between the press and the release of a click.
+  reducedMotion: 'reduce' as const,
   locale: 'es-CL',
   timezoneId: 'America/Santiago',
 };

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
-import { Animated, Platform, ScrollView } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { metrics } from '@/constants/theme';
@@ -38,11 +38,13 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(120));
   useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: isMotionReduced ? 0 : 160,
+        useNativeDriver: Platform.OS !== 'web',
+      }).start(),
+    );
   }, [translateY]);
 
   return (
