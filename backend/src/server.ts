@@ -4,6 +4,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 
 import { createDatabase, createPool } from '#adapters/database/connection';
 import { migrateDatabase } from '#adapters/database/migrate';
+import { registerJobNames } from '#adapters/job-queue';
 import { startJobWorker } from '#adapters/job-worker';
 import type { AppContext, Dependencies } from '#context';
 import { registerApi } from '#http/api';
@@ -91,6 +92,8 @@ export async function createServer(
     database: createDatabase(pool),
     rateLimiter: new RateLimiter(pool, config.SIGNING_SECRET),
   };
+  const jobs = serverModules.flatMap(({ jobs = [] }) => jobs);
+  await registerJobNames(context, jobs);
   const { app } = await createApp(context, options);
   let stopJobWorker: (() => Promise<void>) | undefined;
 
@@ -106,10 +109,7 @@ export async function createServer(
             `Cannot listen on ${config.HOST}:${config.PORT} (${error.code}). Set PORT to a free port, or check HOST.`,
           );
         });
-      stopJobWorker = await startJobWorker(
-        context,
-        serverModules.flatMap(({ jobs = [] }) => jobs),
-      );
+      stopJobWorker = await startJobWorker(context, jobs);
       return address;
     },
     async stop() {

@@ -34,3 +34,21 @@ export async function enqueueJob<Payload>(
     priority => ${job.isBulk ? BULK_PRIORITY : 0}::integer
   )`.execute(database);
 }
+
+/**
+ * graphile-worker stores a job's name at its first use, and two transactions that store the same names
+ * in different orders deadlock. Adding and removing one job of each name stores them beforehand.
+ */
+export function registerJobNames(
+  { database }: Pick<AppContext, 'database'>,
+  jobs: Job<unknown>[],
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { rows } = await sql<{ id: number }>`select job.id
+      from unnest(${jobs.map(({ name }) => name)}::text[]) as name, graphile_worker.add_job(name) as job
+    `.execute(transaction);
+    await sql`select from graphile_worker.complete_jobs(${rows.map(({ id }) => id)})`.execute(
+      transaction,
+    );
+  });
+}
